@@ -1,0 +1,12 @@
+const GTIN_LENGTH = 14;
+
+/** What two barcodes are compared by: a GTIN is padded to 14 digits, any other code is as typed. */
+export function barcodeKey(barcode: string): string {
+  const code = barcode.trim();
+  return /^\d{8,14}$/.test(code) ? code.padStart(GTIN_LENGTH, '0') : code.toUpperCase();
+}
+
+/** What two SKUs are compared by. Leading zeros count, letter case doesn't. */
+export function skuKey(sku: string): string {
+  return sku.trim().toUpperCase();
+}

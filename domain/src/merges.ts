@@ -1,0 +1,31 @@
+export interface Mergeable {
+  id: string;
+  mergedInto: string | null;
+}
+
+/** The entry that `id` counts under, at the end of its chain of merges. */
+export function survivorOf<Entry extends Mergeable>(
+  id: string,
+  entries: ReadonlyMap<string, Entry>,
+): Entry | undefined {
+  let entry = entries.get(id);
+  // A device can hold a cycle for a moment, between two pages of a pull.
+  for (let steps = 0; entry?.mergedInto && steps < entries.size; steps += 1) {
+    const target = entries.get(entry.mergedInto);
+    if (!target) break;
+    entry = target;
+  }
+  return entry;
+}
+
+/** The ids whose losses count under `id`, itself included. */
+export function idsCountedUnder(id: string, entries: ReadonlyMap<string, Mergeable>): string[] {
+  const survivor = survivorOf(id, entries);
+  return survivor
+    ? [...entries.keys()].filter((key) => survivorOf(key, entries) === survivor)
+    : [id];
+}
+
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}

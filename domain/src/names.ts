@@ -1,0 +1,9 @@
+/** A name as it is stored: composed, trimmed, with single spaces. */
+export function tidyName(name: string): string {
+  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** What two names are compared by: no case, accents or extra spaces. */
+export function nameKey(name: string): string {
+  return tidyName(name.normalize('NFKD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
+}

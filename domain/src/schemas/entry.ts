@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { id, name, problem, stored } from './fields';
+
+/** Categories, reasons and sectors are three lists of one kind of entry. */
+export const LIST_NAMES = ['categories', 'reasons', 'sectors'] as const;
+export type ListName = (typeof LIST_NAMES)[number];
+
+export const entrySchema = z.object({
+  id: stored.id,
+  companyId: stored.id,
+  name: z.string(),
+  color: z.string(),
+  sortOrder: z.number(),
+  archived: z.boolean(),
+  mergedInto: stored.id.nullable(),
+  /** The sectors that a reason is offered in. Empty means all of them. */
+  sectorIds: z.array(stored.id),
+  /** A category's sector for someone who has no last-used one. */
+  usualSectorId: stored.id.nullable(),
+  /** Rises with each edit. */
+  version: z.number(),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+const entryFields = z.object({
+  name,
+  color: z.string().regex(/^#[0-9a-fA-F]{6}$/, problem('color_invalid')),
+  sectorIds: z.array(id).max(LIMITS.entriesPerList),
+  usualSectorId: id.nullable(),
+});
+
+/** With an `id` chosen by the caller, a retried request creates nothing twice. */
+export const newEntrySchema = entryFields.partial().extend({ name, id: id.optional() });
+export type NewEntry = z.infer<typeof newEntrySchema>;
+
+/** With `version`, the change is refused when someone else edited the entry first. */
+export const entryChangeSchema = entryFields
+  .extend({ archived: z.boolean(), sortOrder: z.int32(), version: z.int32() })
+  .partial();
+export type EntryChange = z.infer<typeof entryChangeSchema>;
