@@ -1,0 +1,78 @@
+import { SECOND } from '@retail-loss/domain/durations';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import type { Tone } from '@/constants/colors';
+import { radius, size, space } from '@/constants/scales';
+import { themedStyles } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import type { Action } from './Notice';
+
+interface Message {
+  text: string;
+  tone?: Exclude<Tone, 'secondary'>;
+  action?: Action;
+}
+
+const ICONS = {
+  accent: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+} as const satisfies Record<string, IconName>;
+
+export function showToast(message: Message): void {
+  const needsTime = message.action ?? message.tone;
+  Toast.show({ type: 'message', props: message, visibilityTime: (needsTime ? 6 : 3) * SECOND });
+}
+
+function MessageCard({ text, tone = 'accent', action }: Message): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="md" role="status" aria-live="polite" style={styles.card}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <AppText variant="control" style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <Button
+          variant="plain"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  message: ({ isVisible, props }) => (isVisible ? <MessageCard {...(props as Message)} /> : null),
+};
+
+/** Toasts lie over the title bar, where they hide neither the keypad, Save nor Back. */
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + space.xs} swipeable={false} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    minHeight: size.touch,
+    maxWidth: size.formColumn,
+    marginLeft: size.tall,
+    marginRight: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    borderWidth: size.border,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 12px ${colors.shadow}`,
+  },
+  text: { flexShrink: 1, paddingVertical: space.xs, paddingRight: space.xs },
+}));

@@ -1,0 +1,12 @@
+import { useSession } from '@/store/session';
+
+export type Landing = '/sign-in' | '/invite' | '/company-setup' | '/';
+
+/** Where this person belongs right now. */
+export function useLanding(): Landing {
+  return useSession(({ account, workspace }) => {
+    if (!account) return '/sign-in';
+    if (workspace) return '/';
+    return account.invites.length > 0 ? '/invite' : '/company-setup';
+  });
+}

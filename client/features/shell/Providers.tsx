@@ -1,0 +1,56 @@
+import { languageFor } from '@retail-loss/domain/languages';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { ConfirmHost } from '@/components/confirm';
+import { SheetProvider } from '@/components/Sheet';
+import { ToastHost } from '@/components/toast';
+import { PALETTES, type Scheme } from '@/constants/colors';
+import { PAPER_THEMES } from '@/constants/theme';
+import { i18n } from '@/locales/i18n';
+import { queryClient } from '@/store/localQuery';
+import { usePreferences } from '@/store/preferences';
+
+function useChosenScheme(): Scheme {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return usePreferences(({ theme }) => (theme === 'system' ? system : theme));
+}
+
+function useChosenLanguage(): void {
+  const system = languageFor(useLocales()[0].languageTag);
+  const chosen = usePreferences(({ language }) => (language === 'system' ? system : language));
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(chosen);
+    if (Platform.OS === 'web') document.documentElement.lang = chosen;
+  }, [chosen]);
+}
+
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  useChosenLanguage();
+  const scheme = useChosenScheme();
+  const navigationTheme = useMemo(() => {
+    const { accent, page, card, text, line } = PALETTES[scheme];
+    const colors = { primary: accent, background: page, card, text, border: line };
+    return {
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, ...colors },
+    };
+  }, [scheme]);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <PaperProvider theme={PAPER_THEMES[scheme]}>
+        <ThemeProvider value={navigationTheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <SheetProvider>{children}</SheetProvider>
+          <ToastHost />
+          <ConfirmHost />
+        </ThemeProvider>
+      </PaperProvider>
+    </QueryClientProvider>
+  );
+}

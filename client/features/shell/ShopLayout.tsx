@@ -1,0 +1,17 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useLanding } from '@/features/auth/useLanding';
+import { useSession } from '@/store/session';
+
+/** Everything that needs an open company. Leaving it drops its screens and their history. */
+export function ShopLayout(): ReactElement {
+  const landing = useLanding();
+  const workspace = useSession((session) => session.workspace);
+  if (!workspace) return <Redirect href={landing} />;
+  return (
+    <Stack
+      key={`${workspace.userId} ${workspace.companyId}`}
+      screenOptions={{ headerShown: false }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export const setup = {
+  subtitle: 'Describe your business',
+  pages: {
+    items: { title: 'Items', text: 'Your catalogue, typed in or imported' },
+    categories: { title: 'Categories', text: 'How your items are grouped' },
+    reasons: { title: 'Reasons', text: 'Why things are lost' },
+    sectors: { title: 'Sectors', text: 'Where losses happen' },
+    goals: { title: 'Goals', text: 'A monthly maximum, with alerts' },
+    'scale-labels': { title: 'Scale labels', text: 'How your scale prints its barcodes' },
+    team: { title: 'Team', text: 'Members, roles and invites' },
+    subscription: { title: 'Subscription', text: 'Plan and invoices' },
+  },
+};

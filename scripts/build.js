@@ -1,0 +1,3 @@
+import { buildWeb } from './buildWeb.js';
+
+await buildWeb();
