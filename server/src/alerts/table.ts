@@ -1,0 +1,35 @@
+import { ALERT_LEVELS } from '@retail-loss/domain/schemas/goal';
+import { numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { feedColumns, feedRules, moment, money, sameCompany } from '../db/columns';
+import { goals } from '../goals/table';
+import { entries } from '../lists/table';
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    ...feedColumns,
+    /** A user's id. */
+    recipientId: uuid().notNull(),
+    goalId: uuid().notNull(),
+    categoryId: uuid().notNull(),
+    level: text({ enum: ALERT_LEVELS }).notNull(),
+    month: text().notNull(),
+    /** Wider than one loss's value, since it is a sum of them. */
+    total: numeric({ precision: 24, scale: 2 }).notNull(),
+    monthlyMax: money().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    ...feedRules('alerts', table),
+    sameCompany(table, table.goalId, goals),
+    sameCompany(table, table.categoryId, entries),
+    // By category, so that deleting a goal and adding it again does not alert twice.
+    uniqueIndex('alerts_once').on(
+      table.companyId,
+      table.categoryId,
+      table.month,
+      table.level,
+      table.recipientId,
+    ),
+  ],
+);

@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey(),
+  email: text().notNull().unique(),
+  name: text(),
+  /** Null for someone who signs in only by code. */
+  passwordHash: text(),
+  emailVerifiedAt: moment(),
+  createdAt: moment().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+/** One row for each sign-in. Access tokens name their row, so deleting it ends them too. */
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull(),
+    /** The token before the last rotation, good until its successor is used. */
+    previousHash: text(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [
+    index('refresh_tokens_user').on(table.userId),
+    index('refresh_tokens_current').on(table.tokenHash),
+    index('refresh_tokens_previous').on(table.previousHash),
+  ],
+);
+
+export const loginCodes = pgTable('login_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  wrongTries: integer().notNull().default(0),
+  expiresAt: moment().notNull(),
+});
+
+export const attemptLimits = pgTable('attempt_limits', {
+  key: text().primaryKey(),
+  attempts: integer().notNull(),
+  resetsAt: moment().notNull(),
+});
+
+export const serverSettings = pgTable(
+  'server_settings',
+  {
+    id: boolean().primaryKey().default(true),
+    signingSecret: text().notNull(),
+    /** Carried by every cursor, and replaced when a backup is restored. */
+    epoch: text().notNull(),
+  },
+  () => [check('server_settings_one_row', sql`id`)],
+);

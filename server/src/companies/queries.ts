@@ -1,0 +1,77 @@
+import { toIso } from '@retail-loss/domain/durations';
+import { Refusal } from '@retail-loss/domain/errors';
+import type { Language } from '@retail-loss/domain/languages';
+import { can, type Role } from '@retail-loss/domain/roles';
+import type { Company, CompanyChange, NewCompany } from '@retail-loss/domain/schemas/company';
+import { subscriptionStatus, TRIAL_LENGTH } from '@retail-loss/domain/subscription';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { UserRow } from '../auth/table';
+import { onlyRow, type Queries } from '../db/database';
+import { numberChanges } from '../db/scope';
+import type { WritingTenant } from '../http/tenant';
+import { createEntry } from '../lists/queries';
+import { members } from '../members/table';
+import { companies, type CompanyRow } from './table';
+
+const FIRST_REASONS: Record<Language, string[]> = {
+  en: ['Expiration', 'Theft', 'Damage'],
+  'pt-BR': ['Vencimento', 'Furto', 'Avaria'],
+};
+
+export function toCompany(company: CompanyRow, now: number): Company {
+  return { ...company, subscriptionStatus: subscriptionStatus(company, now) };
+}
+
+export function companiesOf(
+  db: Queries,
+  userId: string,
+): Promise<{ company: CompanyRow; role: Role }[]> {
+  return db
+    .select({ company: companies, role: members.role })
+    .from(members)
+    .innerJoin(companies, eq(companies.id, members.companyId))
+    .where(and(eq(members.userId, userId), eq(members.status, 'active')))
+    .orderBy(members.invitedAt, companies.id);
+}
+
+export async function createCompany(
+  tx: Queries,
+  { language, ...fields }: NewCompany & { language: Language },
+  { creator, now }: { creator: UserRow; now: number },
+): Promise<Company> {
+  const dates = { createdAt: toIso(now), trialEndsAt: toIso(now + TRIAL_LENGTH) };
+  const company = onlyRow(
+    await tx
+      .insert(companies)
+      .values({ id: randomUUID(), ...fields, ...dates })
+      .returning(),
+  );
+  await numberChanges({ tx, company, now }, async (scope) => {
+    await tx.insert(members).values({
+      companyId: company.id,
+      id: randomUUID(),
+      seq: scope.nextSeq(),
+      userId: creator.id,
+      email: creator.email,
+      name: creator.name,
+      role: 'admin',
+      status: 'active',
+      invitedAt: dates.createdAt,
+    });
+    for (const name of FIRST_REASONS[language]) await createEntry(scope, 'reasons', { name });
+  });
+  return toCompany(company, now);
+}
+
+export async function changeCompany(
+  { tx, company, role, now }: WritingTenant,
+  change: CompanyChange,
+): Promise<Company> {
+  const fields = Object.keys(change);
+  if (fields.some((field) => field !== 'scaleLabel') && !can(role, 'manageCompany')) {
+    throw new Refusal('forbidden');
+  }
+  if (fields.length > 0) await tx.update(companies).set(change).where(eq(companies.id, company.id));
+  return toCompany({ ...company, ...change }, now);
+}

@@ -1,0 +1,70 @@
+import { languageFor } from '@retail-loss/domain/languages';
+import {
+  companyChangeSchema,
+  companySchema,
+  newCompanySchema,
+} from '@retail-loss/domain/schemas/company';
+import { idParams } from '@retail-loss/domain/schemas/fields';
+import { pageSchema } from '@retail-loss/domain/schemas/sync';
+import { loadUser } from '../auth/users';
+import type { Api } from '../http/api';
+import { readTenant, writeTenant } from '../http/tenant';
+import { changeCompany, companiesOf, createCompany, toCompany } from './queries';
+
+export function companyRoutes(api: Api): void {
+  const { database, clock } = api.services;
+  const response = { 200: companySchema };
+
+  api.post(
+    '/companies',
+    {
+      schema: { summary: 'Create a company and start its trial', body: newCompanySchema, response },
+    },
+    ({ body, caller, headers }) =>
+      database.transaction(async (tx) => {
+        const language = body.language ?? languageFor(headers['accept-language']);
+        const creator = await loadUser(tx, caller.userId);
+        return createCompany(tx, { ...body, language }, { creator, now: clock() });
+      }),
+  );
+
+  api.get(
+    '/companies',
+    {
+      schema: {
+        summary: "All the caller's companies, in one page",
+        response: { 200: pageSchema(companySchema) },
+      },
+    },
+    async ({ caller }) => {
+      const joined = await companiesOf(database.direct, caller.userId);
+      const data = joined.map(({ company }) => toCompany(company, clock()));
+      return { data, cursor: caller.epoch, hasMore: false };
+    },
+  );
+
+  api.get(
+    '/companies/:id',
+    { schema: { summary: 'One company', params: idParams, response } },
+    (request) =>
+      readTenant(request, 'readSetup', ({ company, now }) => toCompany(company, now), {
+        companyId: request.params.id,
+      }),
+  );
+
+  api.patch(
+    '/companies/:id',
+    {
+      schema: {
+        summary: 'Change a company',
+        params: idParams,
+        body: companyChangeSchema,
+        response,
+      },
+    },
+    (request) =>
+      writeTenant(request, 'editSetup', (tenant) => changeCompany(tenant, request.body), {
+        companyId: request.params.id,
+      }),
+  );
+}

@@ -1,0 +1,25 @@
+import { BUSINESS_TYPES, SCALE_LAYOUTS } from '@retail-loss/domain/schemas/company';
+import { PLANS } from '@retail-loss/domain/subscription';
+import { bigint, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, tenantWall } from '../db/columns';
+
+export const companies = pgTable(
+  'companies',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    businessType: text({ enum: BUSINESS_TYPES }).notNull(),
+    currency: text().notNull(),
+    timeZone: text().notNull(),
+    scaleLabel: text({ enum: SCALE_LAYOUTS }),
+    createdAt: moment().notNull(),
+    trialEndsAt: moment().notNull(),
+    paidThrough: moment(),
+    canceledAt: moment(),
+    plan: text({ enum: PLANS }),
+    /** The last change number given to one of the company's rows. */
+    lastSeq: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  () => [tenantWall('id')],
+);
+export type CompanyRow = typeof companies.$inferSelect;

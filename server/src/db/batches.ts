@@ -1,0 +1,31 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+/** Whole rows as one array for each column, for `insert(table).select(…)`. Far faster than `values`. */
+export function unnested<Table extends PgTable>(
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): SQL {
+  const arrays = Object.entries<PgColumn>(getTableColumns(table)).map(([key, column]) => {
+    const values = rows.map((row: Record<string, unknown>) =>
+      row[key] === null ? null : column.mapToDriverValue(row[key]),
+    );
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
+  return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
+}
+
+/** The `set` of an upsert that replaces all but the key. */
+export function incomingValues(table: PgTable): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.keys(getTableColumns(table))
+      .filter((key) => key !== 'companyId' && key !== 'id')
+      .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+}
+
+/** Like `inArray`, with one parameter however many values there are. */
+export function isAnyOf(column: PgColumn, values: Iterable<string>): SQL {
+  return sql`${column} = any(${sql.param([...new Set(values)])}::${sql.raw(column.getSQLType())}[])`;
+}

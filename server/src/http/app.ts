@@ -1,0 +1,56 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { SERVER_TIME_HEADER } from '@retail-loss/domain/schemas/sync';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { identifyCaller } from '../auth/caller';
+import type { Services } from '../services';
+import { PUBLIC } from './api';
+import { sendError } from './errors';
+import { describeApi } from './openApi';
+import { ROUTES } from './routes';
+import { checkWithZod, parseBodies } from './validation';
+import { serveWebApp } from './webApp';
+
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const stamp = (reply: FastifyReply): FastifyReply =>
+    reply.header(SERVER_TIME_HEADER, services.clock()).header('cache-control', 'no-store');
+
+  const app = Fastify({
+    logger: {
+      level: services.config.LOG_LEVEL,
+      // An invite link carries its token in the query.
+      serializers: {
+        req: ({ method, url }: FastifyRequest) => ({ method, url: url.replace(/\?.*/s, '') }),
+      },
+    },
+    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
+    // Fastify's own 503 is not in the API's format.
+    return503OnClosing: false,
+  });
+  app.decorate('services', services);
+  app.setErrorHandler(sendError);
+  checkWithZod(app);
+  await parseBodies(app);
+
+  await app.register(
+    async (api) => {
+      api.decorateRequest('caller');
+      api.addHook('onRequest', async (request) => {
+        if (request.routeOptions.config.public) return;
+        request.caller = await identifyCaller(services, request.headers.authorization);
+      });
+      api.addHook('onSend', (_request, reply, payload, done) => {
+        stamp(reply);
+        done(null, payload);
+      });
+      // A route and not a not-found handler, or the web app's wildcard would answer first.
+      api.all('/*', { config: PUBLIC, schema: { hide: true } }, () => {
+        throw new Refusal('not_found', { message: 'The API has no such route.' });
+      });
+      await describeApi(api);
+      for (const addRoutes of ROUTES) addRoutes(api);
+    },
+    { prefix: '/api' },
+  );
+  await serveWebApp(app, services.config.WEB_ROOT);
+  return app;
+}

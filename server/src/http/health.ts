@@ -1,0 +1,20 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { PUBLIC, type Api } from './api';
+
+export function healthRoutes(api: Api): void {
+  api.get(
+    '/health',
+    {
+      config: PUBLIC,
+      schema: { summary: '200 when ready', response: { 200: z.object({ ready: z.boolean() }) } },
+    },
+    async () => {
+      await api.services.database.direct.execute(sql`select 1`).catch(() => {
+        throw new Refusal('unavailable');
+      });
+      return { ready: true };
+    },
+  );
+}

@@ -1,0 +1,24 @@
+import { authRoutes } from '../auth/routes';
+import { companyRoutes } from '../companies/routes';
+import { inviteRoutes } from '../invites/routes';
+import { itemRoutes } from '../items/routes';
+import { listRoutes } from '../lists/routes';
+import { lossRoutes } from '../losses/routes';
+import { memberRoutes } from '../members/routes';
+import { photoRoutes } from '../photos/routes';
+import { syncRoutes } from '../sync/routes';
+import type { Api } from './api';
+import { healthRoutes } from './health';
+
+export const ROUTES: ((api: Api) => void)[] = [
+  authRoutes,
+  companyRoutes,
+  healthRoutes,
+  inviteRoutes,
+  itemRoutes,
+  listRoutes,
+  lossRoutes,
+  memberRoutes,
+  photoRoutes,
+  syncRoutes,
+];

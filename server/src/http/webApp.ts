@@ -1,0 +1,27 @@
+import fastifyStatic from '@fastify/static';
+import { Refusal } from '@retail-loss/domain/errors';
+import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+/** Expo names these files by their content, so they never change. */
+const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const NAMES_A_FILE = /^[^?]*\.\w+(\?|$)/;
+
+/** Serves the built app, and its index.html for every address that is one of the app's screens. */
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, {
+    root,
+    cacheControl: false,
+    setHeaders(response, path) {
+      const keep = FINGERPRINTED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+      response.setHeader('cache-control', keep);
+    },
+  });
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = ['GET', 'HEAD'].includes(request.method) && !NAMES_A_FILE.test(request.url);
+    if (!isScreen) throw new Refusal('not_found');
+    if (existsSync(join(root, 'index.html'))) return reply.sendFile('index.html');
+    throw new Refusal('not_found', { message: 'The web app is not built. Run "npm run build".' });
+  });
+}

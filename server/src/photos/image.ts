@@ -1,0 +1,23 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { LIMITS } from '@retail-loss/domain/limits';
+import sharp from 'sharp';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+sharp.cache(false);
+
+function unreadable(): never {
+  throw new Refusal('photo_unreadable');
+}
+
+/** The media type of a complete image within the limits. Anything else is refused. */
+export async function checkImage(bytes: Buffer): Promise<string> {
+  if (bytes.length === 0) unreadable();
+  const image = sharp(bytes, { limitInputPixels: false });
+  const { format, width, height } = await image.metadata().catch(unreadable);
+  if (!FORMATS.includes(format)) unreadable();
+  if (width * height > LIMITS.photoPixels) throw new Refusal('photo_too_large');
+  // A cut-off file has a good header, so every pixel is decoded. One channel is enough to keep.
+  await image.extractChannel(0).raw().toBuffer().catch(unreadable);
+  return `image/${format}`;
+}

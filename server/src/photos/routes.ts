@@ -1,0 +1,87 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { LIMITS } from '@retail-loss/domain/limits';
+import { id, idParams } from '@retail-loss/domain/schemas/fields';
+import { photoSchema } from '@retail-loss/domain/schemas/loss';
+import type { FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import type { Api } from '../http/api';
+import { readTenant, writeTenant } from '../http/tenant';
+import { readUpload } from '../http/upload';
+import { checked } from '../http/validation';
+import { checkImage } from './image';
+import { addPhoto, deletePhoto, earlierUpload, loadVisiblePhoto } from './queries';
+import type { PhotoRow } from './table';
+
+const photoIdsSchema = z.object({ id, lossId: id });
+
+/** Decodes and stores the file between two transactions, so that neither holds up the company. */
+async function receivePhoto(request: FastifyRequest): Promise<PhotoRow> {
+  const { storage } = request.server.services;
+  const limit = { bytes: LIMITS.photoBytes, refusal: 'photo_too_large' } as const;
+  const { fields, file } = await readUpload(request, limit);
+  const ids = checked(photoIdsSchema, fields);
+  const { earlier, storageKey } = await readTenant(request, 'recordLoss', async (tenant) => ({
+    earlier: await earlierUpload(tenant, ids),
+    storageKey: `${tenant.company.id}/${randomUUID()}`,
+  }));
+  if (earlier) return earlier;
+
+  const contentType = await checkImage(file);
+  await storage.put(storageKey, file, contentType);
+  // A photo belongs to a loss that was accepted, so it is taken after expiry too.
+  const photo = await writeTenant(
+    request,
+    'recordLoss',
+    (tenant) => addPhoto(tenant, { ...ids, storageKey, contentType }),
+    { evenIfExpired: true },
+  ).catch(async (error: unknown) => {
+    // After any other failure the row may have been committed, and then it needs its file.
+    if (error instanceof Refusal && error.status < 500) await storage.remove(storageKey);
+    throw error;
+  });
+  if (photo.storageKey !== storageKey) await storage.remove(storageKey);
+  return photo;
+}
+
+export function photoRoutes(api: Api): void {
+  const { storage } = api.services;
+  const response = { 200: photoSchema };
+
+  api.post(
+    '/photos',
+    {
+      schema: {
+        summary: 'Attach a photo to a loss. Safe to repeat',
+        description: 'multipart/form-data with `id`, `lossId` and `file` (JPEG, PNG or WebP).',
+        response,
+      },
+    },
+    receivePhoto,
+  );
+
+  api.get(
+    '/photos/:id',
+    { schema: { summary: "A photo's file", params: idParams } },
+    async (request, reply) => {
+      const photo = await readTenant(request, 'recordLoss', (tenant) =>
+        loadVisiblePhoto(tenant, request.params.id),
+      );
+      const bytes = await storage.get(photo.storageKey);
+      if (!bytes) throw new Refusal('not_found');
+      return reply.type(photo.contentType).header('x-content-type-options', 'nosniff').send(bytes);
+    },
+  );
+
+  api.delete(
+    '/photos/:id',
+    { schema: { summary: 'Remove a photo from its loss', params: idParams, response } },
+    async (request) => {
+      const photo = await writeTenant(request, 'recordLoss', (tenant) =>
+        deletePhoto(tenant, request.params.id),
+      );
+      await storage.remove(photo.storageKey);
+      return photo;
+    },
+  );
+}

@@ -1,0 +1,29 @@
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { rootCause } from '../failures';
+import type { Storage } from './storage';
+
+async function syncFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** No row names a key until its `put` has finished, so a half-written file is never read. */
+export function fileStorage(root: string): Storage {
+  return {
+    async put(key, bytes) {
+      const path = join(root, key);
+      const created = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(path, bytes, { mode: 0o600, flush: true });
+      const changedFolders = created ? [dirname(path), root, dirname(root)] : [dirname(path)];
+      await Promise.all(changedFolders.map(syncFolder));
+    },
+    get: (key) =>
+      readFile(join(root, key)).catch((error: unknown) => {
+        if (rootCause(error).code === 'ENOENT') return null;
+        throw error;
+      }),
+    remove: (key) => rm(join(root, key), { force: true }),
+  };
+}
