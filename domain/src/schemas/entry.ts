@@ -34,8 +34,32 @@ const entryFields = z.object({
 export const newEntrySchema = entryFields.partial().extend({ name, id: id.optional() });
 export type NewEntry = z.infer<typeof newEntrySchema>;
 
-/** With `version`, the change is refused when someone else edited the entry first. */
+/** Names that the list already has are skipped, so sending the same ones twice adds nothing. */
+export const newEntriesSchema = z.object({
+  entries: z.array(newEntrySchema.omit({ id: true })).max(LIMITS.entriesPerList),
+});
+export type NewEntries = z.infer<typeof newEntriesSchema>;
+
+export const addedEntriesSchema = z.object({
+  created: z.array(entrySchema),
+  existing: z.array(entrySchema),
+});
+export type AddedEntries = z.infer<typeof addedEntriesSchema>;
+
+/**
+ * With `version`, the change is refused when someone else edited the entry first. `moveItemsTo`
+ * gives a category's active items to another, as when archiving it.
+ */
 export const entryChangeSchema = entryFields
-  .extend({ archived: z.boolean(), sortOrder: z.int32(), version: z.int32() })
+  .extend({ archived: z.boolean(), sortOrder: z.int32(), version: z.int32(), moveItemsTo: id })
   .partial();
 export type EntryChange = z.infer<typeof entryChangeSchema>;
+
+export const entryIdsSchema = z.object({ ids: z.array(id).min(1).max(LIMITS.entriesPerList) });
+
+/** Where several of the categories have a goal, `keepGoal` names the one that stays in force. */
+export const mergeTargetSchema = z.object({ into: id, keepGoal: id.optional() });
+export const mergeSchema = mergeTargetSchema.extend(entryIdsSchema.shape);
+export type Merge = z.infer<typeof mergeSchema>;
+
+export const entriesSchema = z.object({ data: z.array(entrySchema) });
