@@ -29,6 +29,7 @@ export const PROBLEMS = {
   money_not_positive: 'The amount must be more than 0.',
   money_large: 'The amount can be at most 9,999,999,999.99.',
   money_decimals: 'An amount has at most 2 decimals.',
+  value_needed: 'This item has no cost. Enter the value.',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;

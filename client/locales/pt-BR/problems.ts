@@ -27,4 +27,5 @@ export const problems: Messages['problems'] = {
   money_not_positive: 'O valor deve ser maior que 0.',
   money_large: 'O valor vai até 9.999.999.999,99.',
   money_decimals: 'O valor tem no máximo 2 casas decimais.',
+  value_needed: 'Este item não tem custo. Digite o valor.',
 };
