@@ -1,1 +1,28 @@
-export const goals = {};
+export const goals = {
+  title: 'Goals',
+  add: 'Add goal',
+  edit: 'Edit goal',
+  editNamed: 'Edit the goal for {{name}}',
+  switchNamed: 'Goal for {{name}}',
+  monthlyMax: 'Monthly maximum',
+  delete: 'Delete goal',
+  deleteTitle: 'Delete the goal for {{name}}?',
+  deleteText: 'Its alerts stop. The losses stay.',
+  saved: 'Goal saved',
+  deleted: 'Goal deleted',
+  lead: 'Managers and administrators get an alert at 80% and at 100% of a goal, once a month.',
+  spent: '{{total}} of {{max}}',
+  off: 'Off · {{max}} a month',
+  suspended: 'Set aside by a merge. It returns if the merge is undone.',
+  empty: {
+    title: 'No goals yet',
+    text: 'Set the most that a category may lose in a month, and get an alert at 80% and 100%.',
+  },
+  alerts: {
+    warn80: '{{name}} reached 80% of its {{month}} goal: {{total}} of {{max}}',
+    over100: '{{name}} reached 100% of its {{month}} goal: {{total}} of {{max}}',
+    view: 'View',
+    switchTitle: 'Notifications',
+    switchText: 'Alerts when a goal reaches 80% or 100%',
+  },
+};

@@ -1,3 +1,30 @@
 import type { Messages } from '../en';
 
-export const goals: Messages['goals'] = {};
+export const goals: Messages['goals'] = {
+  title: 'Metas',
+  add: 'Adicionar meta',
+  edit: 'Editar meta',
+  editNamed: 'Editar a meta de {{name}}',
+  switchNamed: 'Meta de {{name}}',
+  monthlyMax: 'Máximo mensal',
+  delete: 'Excluir meta',
+  deleteTitle: 'Excluir a meta de {{name}}?',
+  deleteText: 'Os alertas dela param. As perdas continuam.',
+  saved: 'Meta salva',
+  deleted: 'Meta excluída',
+  lead: 'Gerentes e administradores recebem um alerta em 80% e em 100% da meta, uma vez por mês.',
+  spent: '{{total}} de {{max}}',
+  off: 'Desligada · {{max}} por mês',
+  suspended: 'Suspensa por uma mesclagem. Ela volta se a mesclagem for desfeita.',
+  empty: {
+    title: 'Nenhuma meta ainda',
+    text: 'Defina o máximo que uma categoria pode perder no mês e receba alertas em 80% e 100%.',
+  },
+  alerts: {
+    warn80: '{{name}} atingiu 80% da meta de {{month}}: {{total}} de {{max}}',
+    over100: '{{name}} atingiu 100% da meta de {{month}}: {{total}} de {{max}}',
+    view: 'Ver',
+    switchTitle: 'Notificações',
+    switchText: 'Alertas quando uma meta chega a 80% ou 100%',
+  },
+};

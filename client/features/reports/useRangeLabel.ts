@@ -1,0 +1,22 @@
+import { resolveRange, type RangeChoice } from '@retail-loss/domain/dateRanges';
+import type { TimeRange } from '@retail-loss/domain/periods';
+import { useTranslation } from 'react-i18next';
+import { useFormat, type Format } from '@/components/useFormat';
+import { useCompany, useWorkspace } from '@/store/workspace';
+
+/** "1 Jul 2025 – 31 Jul 2025", or one date for a single day. */
+export function rangeText(format: Format, { from, to }: TimeRange): string {
+  const [first, last] = [format.date(from), format.date(Math.max(from, to - 1))];
+  return first === last ? first : `${first} – ${last}`;
+}
+
+/** A preset's name, or the dates of a custom range. Null stands for no limit. */
+export function useRangeLabel(choice: RangeChoice | null): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clock } = useWorkspace();
+  const { timeZone } = useCompany();
+  if (choice === null) return t('reports.range.all');
+  if (typeof choice === 'string') return t(`reports.range.presets.${choice}`);
+  return rangeText(format, resolveRange(choice, clock.now(), timeZone));
+}

@@ -1,0 +1,4 @@
+import type { NotificationsRefused } from './notifications.types';
+
+export const notificationsRefused: NotificationsRefused = async () =>
+  (await navigator.permissions.query({ name: 'notifications' })).state === 'denied';
