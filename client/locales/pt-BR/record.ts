@@ -9,7 +9,8 @@ export const record: Messages['record'] = {
   noItems: {
     title: 'Nenhum item ainda',
     manager: 'Cadastre o que você vende e registre as perdas aqui.',
-    operator: 'Peça a um gerente para cadastrar os itens. Até lá, digite um nome para guardar um rascunho.',
+    operator:
+      'Peça a um gerente para cadastrar os itens. Até lá, digite um nome para guardar um rascunho.',
     arriving: 'O catálogo chega com a primeira sincronização.',
   },
   noMatch: {
@@ -44,7 +45,8 @@ export const record: Messages['record'] = {
     title: 'Quando foi a perda?',
     chip: 'Data: {{date}}',
     earlier: 'Antes',
-    clockBehind: 'O relógio deste aparelho está antes da última sincronização. Confirme a data da perda.',
+    clockBehind:
+      'O relógio deste aparelho está antes da última sincronização. Confirme a data da perda.',
   },
   saved: 'Salvo: {{what}}',
   changesSaved: 'Alterações salvas',

@@ -1,5 +1,6 @@
 import { authRoutes } from '../auth/routes';
 import { companyRoutes } from '../companies/routes';
+import { hintRoutes } from '../hints/routes';
 import { inviteRoutes } from '../invites/routes';
 import { itemRoutes } from '../items/routes';
 import { listRoutes } from '../lists/routes';
@@ -14,6 +15,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   authRoutes,
   companyRoutes,
   healthRoutes,
+  hintRoutes,
   inviteRoutes,
   itemRoutes,
   listRoutes,
