@@ -1,0 +1,80 @@
+import { MINUTE, SECOND } from '@retail-loss/domain/durations';
+import type { BatchReply, Loss } from '@retail-loss/domain/schemas/loss';
+import {
+  SERVER_TIME_HEADER,
+  type FeedName,
+  type FeedRows,
+  type Page,
+  type SyncState,
+} from '@retail-loss/domain/schemas/sync';
+import type { AxiosInstance } from 'axios';
+import type { PhotoFile } from '@/db/photos';
+
+/** The calls of the sync protocol. */
+export interface SyncApi {
+  health(): Promise<unknown>;
+  state(): Promise<SyncState & { serverTime: number }>;
+  page<Name extends FeedName>(
+    feed: Name,
+    query: { since: string | undefined; limit: number },
+  ): Promise<Page<FeedRows[Name]>>;
+  sendLosses(losses: readonly Loss[]): Promise<BatchReply>;
+  sendPhoto(id: string, lossId: string, file: PhotoFile): Promise<unknown>;
+  removePhoto(id: string): Promise<unknown>;
+  fetchPhoto(id: string): Promise<PhotoFile>;
+}
+
+const QUICK_TIMEOUT = 12 * SECOND;
+const BULK_TIMEOUT = 2 * MINUTE;
+
+/** A phone's FormData takes only files on disk, and a photo is never a plain file. */
+function photoForm(boundary: string, fields: object, { bytes, type }: PhotoFile): ArrayBuffer {
+  const part = (name: string): string =>
+    `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`;
+  const text = Object.entries(fields).map(([name, value]) => `${part(name)}\r\n\r\n${value}\r\n`);
+  const encoder = new TextEncoder();
+  const head = encoder.encode(
+    `${text.join('')}${part('file')}; filename="photo"\r\nContent-Type: ${type}\r\n\r\n`,
+  );
+  const tail = encoder.encode(`\r\n--${boundary}--\r\n`);
+  const body = new Uint8Array(head.length + bytes.length + tail.length);
+  body.set(head);
+  body.set(bytes, head.length);
+  body.set(tail, head.length + bytes.length);
+  return body.buffer;
+}
+
+export function createSyncApi(
+  api: AxiosInstance,
+  publicApi: AxiosInstance,
+  signal: AbortSignal,
+): SyncApi {
+  const quick = { signal, timeout: QUICK_TIMEOUT };
+  const bulk = { signal, timeout: BULK_TIMEOUT };
+  return {
+    health: () => publicApi.get('/health', quick),
+    async state() {
+      const { data, headers } = await api.get<SyncState>('/sync/state', quick);
+      return { ...data, serverTime: Number(headers[SERVER_TIME_HEADER]) };
+    },
+    async page<Name extends FeedName>(feed: Name, params: object) {
+      return (await api.get<Page<FeedRows[Name]>>(`/${feed}`, { signal, params })).data;
+    },
+    async sendLosses(losses) {
+      return (await api.post<BatchReply>('/sync/losses', { losses }, { signal })).data;
+    },
+    sendPhoto(id, lossId, file) {
+      const boundary = `photo-${id}`;
+      const headers = { 'Content-Type': `multipart/form-data; boundary=${boundary}` };
+      return api.post('/photos', photoForm(boundary, { id, lossId }, file), { ...bulk, headers });
+    },
+    removePhoto: (id) => api.delete(`/photos/${id}`, quick),
+    async fetchPhoto(id) {
+      const reply = await api.get<ArrayBuffer>(`/photos/${id}`, {
+        ...bulk,
+        responseType: 'arraybuffer',
+      });
+      return { bytes: new Uint8Array(reply.data), type: String(reply.headers['content-type']) };
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './goals';
+export * from './losses';
+export * from './setup';
+export * from './sync';
+export * from './team';

@@ -1,0 +1,95 @@
+import type { Unit } from '@retail-loss/domain/amounts';
+import type { ErrorCode } from '@retail-loss/domain/errors';
+import type { Loss } from '@retail-loss/domain/schemas/loss';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { bytes, money, quantity, time } from './columns';
+
+export type LossSyncState = 'pending' | 'synced' | 'error';
+export type UploadState = 'pending' | 'uploaded' | 'error';
+
+/** The version of each loss that screens show. After a refused edit, that is the server's. */
+export const losses = sqliteTable(
+  'losses',
+  {
+    id: text('id').primaryKey(),
+    companyId: text('company_id').notNull(),
+    itemId: text('item_id').notNull(),
+    categoryId: text('category_id').notNull(),
+    reasonId: text('reason_id').notNull(),
+    sectorId: text('sector_id').notNull(),
+    quantity: quantity('quantity').notNull(),
+    unit: text('unit').$type<Unit>().notNull(),
+    unitCost: money('unit_cost').notNull(),
+    value: money('value').notNull(),
+    note: text('note'),
+    occurredAt: time('occurred_at').notNull(),
+    createdBy: text('created_by').notNull(),
+    createdAt: time('created_at').notNull(),
+    updatedAt: time('updated_at').notNull(),
+    deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+    syncState: text('sync_state').$type<LossSyncState>().notNull(),
+    /** False for a deleted loss, and for one that the server refused and never held. */
+    counted: integer('counted', { mode: 'boolean' }).notNull(),
+  },
+  (table) => [index('losses_by_time').on(table.occurredAt)],
+);
+
+/** The latest unsent version of each loss, in the order of its first change. */
+export const lossQueue = sqliteTable('loss_queue', {
+  position: integer('position').primaryKey(),
+  id: text('id').notNull().unique(),
+  version: text('version', { mode: 'json' }).$type<Loss>().notNull(),
+  /** The server's version as last seen, if it has one. */
+  base: text('base', { mode: 'json' }).$type<Loss>(),
+  /** The `updatedAt` of the last version that left the device or came to it, which this follows. */
+  follows: time('follows'),
+  /** The correction that the clock applied when it stamped this version. */
+  clockOffset: integer('clock_offset').notNull(),
+  /** Once sent, a version's stamps never change, so that a resend is identical. */
+  sent: integer('sent', { mode: 'boolean' }).notNull(),
+  refusal: text('refusal').$type<ErrorCode>(),
+  queuedAt: time('queued_at').notNull(),
+});
+
+/** Losses and edits that a server restored from a backup no longer has. They are in no total. */
+export const strandedLosses = sqliteTable('stranded_losses', {
+  id: text('id').primaryKey(),
+  updatedAt: time('updated_at').notNull(),
+  createdBy: text('created_by').notNull(),
+  version: text('version', { mode: 'json' }).$type<Loss>().notNull(),
+});
+
+export const photos = sqliteTable(
+  'photos',
+  {
+    id: text('id').primaryKey(),
+    lossId: text('loss_id').notNull(),
+    /** For a deleted photo, this is the state of its removal. */
+    uploadState: text('upload_state').$type<UploadState>().notNull(),
+    deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+    refusal: text('refusal').$type<ErrorCode>(),
+  },
+  (table) => [
+    index('photos_of_loss').on(table.lossId),
+    index('photos_unsent')
+      .on(table.lossId)
+      .where(sql`upload_state <> 'uploaded'`),
+  ],
+);
+
+/** The bytes of photos that wait for upload, and of a few that were viewed lately. */
+export const photoFiles = sqliteTable('photo_files', {
+  id: text('id').primaryKey(),
+  type: text('type').notNull(),
+  usedAt: time('used_at').notNull(),
+  bytes: bytes('bytes').notNull(),
+});
+
+/** Entries that are not losses yet. They count as unsent, and are in no total. */
+export const drafts = sqliteTable('drafts', {
+  id: text('id').primaryKey(),
+  kind: text('kind').notNull(),
+  content: text('content', { mode: 'json' }).notNull(),
+  updatedAt: time('updated_at').notNull(),
+});

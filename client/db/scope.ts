@@ -1,0 +1,54 @@
+import type { Actor } from '@retail-loss/domain/lossAccess';
+import type { FeedName } from '@retail-loss/domain/schemas/sync';
+import { and, is, not, notInArray, sql } from 'drizzle-orm';
+import { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db, LocalDb } from './localDb';
+import { lossIsUnsent, visibleTo } from './losses';
+import { photoIsUnsent, trimPhotoFiles } from './photos';
+import * as schema from './schema';
+
+const { alerts, drafts, goals, losses, lossQueue, members, photoFiles, photos } = schema;
+const { storedValues, strandedLosses } = schema;
+
+/** Tables that can hold something unsent. */
+const OWN_WORK = [losses, lossQueue, strandedLosses, photos, photoFiles, drafts, storedValues];
+
+export async function holdsHiddenLosses(db: Db, actor: Actor, now: number): Promise<boolean> {
+  const hidden = await db
+    .select({ id: losses.id })
+    .from(losses)
+    .where(not(visibleTo(actor, now)))
+    .limit(1);
+  return hidden.length > 0;
+}
+
+/** Deletes the losses that this person may no longer see, with their photos. */
+export async function dropHiddenLosses(db: Db, actor: Actor, now: number): Promise<void> {
+  await db.delete(losses).where(not(visibleTo(actor, now)));
+  const lossIsGone = sql`${photos.lossId} not in (select ${losses.id} from ${losses})`;
+  await db.delete(photos).where(and(lossIsGone, not(photoIsUnsent)));
+  await trimPhotoFiles(db);
+}
+
+/** Empties what only some roles receive, so that the next pull brings this role's share. */
+export async function dropRoleFeeds(db: Db, readable: readonly FeedName[]): Promise<void> {
+  await db.delete(members);
+  if (!readable.includes('goals')) await db.delete(goals);
+  if (!readable.includes('alerts')) await db.delete(alerts);
+}
+
+/** Erases the company's data, and keeps what is unsent for a member who may be invited back. */
+export async function keepOnlyUnsent(local: LocalDb): Promise<void> {
+  await local.write([], async (db) => {
+    const kept = new Set<unknown>(OWN_WORK);
+    for (const table of Object.values(schema)) {
+      if (is(table, SQLiteTable) && !kept.has(table)) await db.delete(table);
+    }
+    await db.delete(losses).where(not(lossIsUnsent));
+    await db.delete(photos).where(not(photoIsUnsent));
+    await trimPhotoFiles(db, 0);
+    await db.delete(storedValues).where(notInArray(storedValues.name, ['epoch', 'recovery']));
+  });
+  // Deleted rows linger in free pages until the file is rebuilt.
+  await local.read((db) => db.run(sql`vacuum`));
+}

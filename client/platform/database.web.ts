@@ -1,0 +1,36 @@
+import { wrap } from 'comlink';
+import type { DatabaseWorker } from './databaseWorker/worker';
+import { CannotStart } from './startFailure';
+import type { Databases } from './types';
+import { whenFileIsFree } from './whenFileIsFree';
+
+const WORKER_PATH = '/generated/database-worker.js';
+const FILE_SUFFIXES = ['', '-journal', '-wal'];
+
+export const databases: Databases = {
+  async open(name, key) {
+    const worker = new Worker(WORKER_PATH, { type: 'module' });
+    const remote = wrap<DatabaseWorker>(worker);
+    try {
+      await new Promise((resolve, reject) => {
+        worker.onerror = () => reject(new CannotStart('needs_connection'));
+        remote.open(name, key).then(resolve, reject);
+      });
+    } catch (error) {
+      worker.terminate();
+      throw error;
+    }
+    return {
+      query: (sql, params) => remote.query(sql, params),
+      close: () => remote.close().finally(() => worker.terminate()),
+    };
+  },
+
+  async erase(name) {
+    const folder = await navigator.storage.getDirectory();
+    for (const suffix of FILE_SUFFIXES) {
+      await folder.getFileHandle(name + suffix, { create: true });
+      await whenFileIsFree(() => folder.removeEntry(name + suffix));
+    }
+  },
+};

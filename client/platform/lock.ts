@@ -1,0 +1,4 @@
+import { createProcessLock } from './processLock';
+import type { Lock } from './types';
+
+export const lock: Lock = createProcessLock();

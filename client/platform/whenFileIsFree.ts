@@ -1,0 +1,15 @@
+const TRIES = 200;
+const PAUSE = 25;
+
+/** A closing tab frees its Web Lock before its file handles, so the next one waits for them. */
+export async function whenFileIsFree<Result>(touch: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await touch();
+    } catch (error) {
+      const held = error instanceof DOMException && error.name === 'NoModificationAllowedError';
+      if (!held || tries === TRIES) throw error;
+      await new Promise((resolve) => setTimeout(resolve, PAUSE));
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import type { Actor } from '@retail-loss/domain/lossAccess';
+import { can, type Permission } from '@retail-loss/domain/roles';
+import type { Company } from '@retail-loss/domain/schemas/company';
+import { useMemo, useRef } from 'react';
+import { useSession, type Workspace } from './session';
+
+export type { Workspace };
+
+/** A screen may render once more after its workspace closes, and then keeps the last value. */
+function useWhileOpen<Value>(value: Value | null | undefined): Value {
+  const last = useRef(value);
+  last.current = value ?? last.current;
+  if (last.current == null) throw new Error('This screen needs an open company.');
+  return last.current;
+}
+
+export function useWorkspace(): Workspace {
+  return useWhileOpen(useSession(({ workspace }) => workspace));
+}
+
+export function useCompany(): Company {
+  return useWhileOpen(useSession(({ standing }) => standing?.company));
+}
+
+export function useActor(): Actor {
+  const { userId } = useWorkspace();
+  const role = useWhileOpen(useSession(({ standing }) => standing?.role));
+  return useMemo(() => ({ userId, role }), [userId, role]);
+}
+
+export function useCan(permission: Permission): boolean {
+  return useSession(({ standing }) => standing !== null && can(standing.role, permission));
+}
