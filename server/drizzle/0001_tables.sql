@@ -14,6 +14,16 @@ CREATE TABLE "alerts" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "month_totals" (
+	"company_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL,
+	"total" numeric(24, 2) NOT NULL,
+	CONSTRAINT "month_totals_company_id_category_id_pk" PRIMARY KEY("company_id","category_id")
+);
+--> statement-breakpoint
+ALTER TABLE "month_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attempt_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"attempts" integer NOT NULL,
@@ -226,6 +236,7 @@ CREATE TABLE "device_tokens" (
 ALTER TABLE "device_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_company_id_goal_id_goals_company_id_id_fk" FOREIGN KEY ("company_id","goal_id") REFERENCES "public"."goals"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_company_id_category_id_entries_company_id_id_fk" FOREIGN KEY ("company_id","category_id") REFERENCES "public"."entries"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "month_totals" ADD CONSTRAINT "month_totals_company_id_category_id_entries_company_id_id_fk" FOREIGN KEY ("company_id","category_id") REFERENCES "public"."entries"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_company_id_category_id_entries_company_id_id_fk" FOREIGN KEY ("company_id","category_id") REFERENCES "public"."entries"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +277,7 @@ CREATE UNIQUE INDEX "photos_feed" ON "photos" USING btree ("company_id","seq");-
 CREATE INDEX "photos_loss" ON "photos" USING btree ("loss_id","company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "device_tokens_token" ON "device_tokens" USING btree ("company_id","token");--> statement-breakpoint
 CREATE POLICY "tenant_wall" ON "alerts" AS PERMISSIVE FOR ALL TO public USING (company_id = (SELECT app_company())) WITH CHECK (company_id = (SELECT app_company()));--> statement-breakpoint
+CREATE POLICY "tenant_wall" ON "month_totals" AS PERMISSIVE FOR ALL TO public USING (company_id = (SELECT app_company())) WITH CHECK (company_id = (SELECT app_company()));--> statement-breakpoint
 CREATE POLICY "tenant_wall" ON "invoices" AS PERMISSIVE FOR ALL TO public USING (company_id = (SELECT app_company())) WITH CHECK (company_id = (SELECT app_company()));--> statement-breakpoint
 CREATE POLICY "tenant_wall" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = (SELECT app_company())) WITH CHECK (id = (SELECT app_company()));--> statement-breakpoint
 CREATE POLICY "tenant_wall" ON "goals" AS PERMISSIVE FOR ALL TO public USING (company_id = (SELECT app_company())) WITH CHECK (company_id = (SELECT app_company()));--> statement-breakpoint

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, money, problem, stored } from './fields';
+import { id, money, problem, stored, text } from './fields';
 
 export const ALERT_LEVELS = ['warn80', 'over100'] as const;
 export type AlertLevel = (typeof ALERT_LEVELS)[number];
@@ -43,3 +43,13 @@ export const alertSchema = z.object({
   createdAt: stored.time,
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+export const PLATFORMS = ['ios', 'android', 'web'] as const;
+
+export const newDeviceTokenSchema = z.object({
+  token: text.min(1, problem('required')).max(500, problem('invalid')),
+  platform: z.enum(PLATFORMS, problem('invalid')),
+});
+export type NewDeviceToken = z.infer<typeof newDeviceTokenSchema>;
+
+export const deviceTokenSchema = newDeviceTokenSchema.extend({ id: stored.id, userId: z.string() });

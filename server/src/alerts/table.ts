@@ -1,8 +1,11 @@
 import { ALERT_LEVELS } from '@retail-loss/domain/schemas/goal';
-import { numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { feedColumns, feedRules, moment, money, sameCompany } from '../db/columns';
+import { numeric, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { feedColumns, feedRules, moment, money, sameCompany, tenantWall } from '../db/columns';
 import { goals } from '../goals/table';
 import { entries } from '../lists/table';
+
+/** Wider than one loss's value, since it is a sum of them. */
+const total = numeric({ precision: 24, scale: 2 }).notNull();
 
 export const alerts = pgTable(
   'alerts',
@@ -14,8 +17,7 @@ export const alerts = pgTable(
     categoryId: uuid().notNull(),
     level: text({ enum: ALERT_LEVELS }).notNull(),
     month: text().notNull(),
-    /** Wider than one loss's value, since it is a sum of them. */
-    total: numeric({ precision: 24, scale: 2 }).notNull(),
+    total,
     monthlyMax: money().notNull(),
     createdAt: moment().notNull(),
   },
@@ -31,5 +33,22 @@ export const alerts = pgTable(
       table.level,
       table.recipientId,
     ),
+  ],
+);
+
+/** A category's own sum for the running month, kept so that an upload need not add it up again. */
+export const monthTotals = pgTable(
+  'month_totals',
+  {
+    companyId: uuid().notNull(),
+    categoryId: uuid().notNull(),
+    startsAt: moment().notNull(),
+    endsAt: moment().notNull(),
+    total,
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.categoryId] }),
+    sameCompany(table, table.categoryId, entries),
+    tenantWall(),
   ],
 );

@@ -27,3 +27,4 @@ export const goals = pgTable(
       .where(sql`NOT deleted`),
   ],
 );
+export type GoalRow = typeof goals.$inferSelect;

@@ -1,12 +1,14 @@
 import { authRoutes } from '../auth/routes';
 import { companyRoutes } from '../companies/routes';
 import { hintRoutes } from '../hints/routes';
+import { goalRoutes } from '../goals/routes';
 import { inviteRoutes } from '../invites/routes';
 import { itemRoutes } from '../items/routes';
 import { listRoutes } from '../lists/routes';
 import { lossRoutes } from '../losses/routes';
 import { memberRoutes } from '../members/routes';
 import { photoRoutes } from '../photos/routes';
+import { pushRoutes } from '../push/routes';
 import { syncRoutes } from '../sync/routes';
 import type { Api } from './api';
 import { healthRoutes } from './health';
@@ -14,6 +16,7 @@ import { healthRoutes } from './health';
 export const ROUTES: ((api: Api) => void)[] = [
   authRoutes,
   companyRoutes,
+  goalRoutes,
   healthRoutes,
   hintRoutes,
   inviteRoutes,
@@ -22,5 +25,6 @@ export const ROUTES: ((api: Api) => void)[] = [
   lossRoutes,
   memberRoutes,
   photoRoutes,
+  pushRoutes,
   syncRoutes,
 ];

@@ -2,6 +2,7 @@ import { Refusal } from '@retail-loss/domain/errors';
 import { can } from '@retail-loss/domain/roles';
 import { indexById } from '@retail-loss/domain/merges';
 import { sentLossSchema, type Rejection, type SentLoss } from '@retail-loss/domain/schemas/loss';
+import { sendDueAlerts } from '../alerts/dueAlerts';
 import { incomingValues, isAnyOf, unnested } from '../db/batches';
 import { inCompany } from '../db/scope';
 import type { Tenant, WritingTenant } from '../http/tenant';
@@ -99,6 +100,7 @@ function isResend(
 export async function storeBatch(tenant: WritingTenant, batch: Batch): Promise<Outcome> {
   const references = await loadReferences(tenant, batch.sent);
   const { stored, history } = await loadStored(tenant, batch.sent);
+  const before = new Map(stored);
   const knownVersions = history.length;
   const acknowledged = new Map<string, LossRow>();
   const rejected = [...batch.rejected];
@@ -135,5 +137,7 @@ export async function storeBatch(tenant: WritingTenant, batch: Batch): Promise<O
       .insert(lossVersions)
       .select(unnested(lossVersions, history.slice(knownVersions)));
   }
+  const replaced = written.flatMap(({ id }) => before.get(id) ?? []);
+  await sendDueAlerts(tenant, { written, replaced });
   return { losses: answered, rejected, written };
 }

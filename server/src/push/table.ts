@@ -1,3 +1,4 @@
+import { PLATFORMS } from '@retail-loss/domain/schemas/goal';
 import { pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../auth/table';
 import { companies } from '../companies/table';
@@ -14,7 +15,7 @@ export const deviceTokens = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     token: text().notNull(),
-    platform: text({ enum: ['ios', 'android', 'web'] }).notNull(),
+    platform: text({ enum: PLATFORMS }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),

@@ -1,0 +1,103 @@
+import { Exact, toMoney } from '@retail-loss/domain/amounts';
+import { toIso } from '@retail-loss/domain/durations';
+import type { TimeRange } from '@retail-loss/domain/periods';
+import { eq, gte, lt, sql, sum } from 'drizzle-orm';
+import { isAnyOf, unnested } from '../db/batches';
+import { inCompany, type WriteScope } from '../db/scope';
+import { losses, type LossRow } from '../losses/table';
+import { monthTotals } from './table';
+
+/** The losses that an upload has just stored, and the versions that they took the place of. */
+export interface LossChanges {
+  written: readonly LossRow[];
+  replaced: readonly LossRow[];
+}
+
+interface Month {
+  startsAt: string;
+  endsAt: string;
+}
+
+type Totals = Map<string, string>;
+
+/** A total that is not kept up from here on would go stale, so the others are deleted. */
+async function keepOnly(scope: WriteScope, month: Month, wanted: Set<string>): Promise<Totals> {
+  const rows = await scope.tx.select().from(monthTotals).where(inCompany(scope, monthTotals));
+  const kept: Totals = new Map();
+  const stale: string[] = [];
+  for (const { categoryId, startsAt, endsAt, total } of rows) {
+    const sameMonth = startsAt === month.startsAt && endsAt === month.endsAt;
+    if (sameMonth && wanted.has(categoryId)) kept.set(categoryId, total);
+    else stale.push(categoryId);
+  }
+  if (stale.length > 0) {
+    await scope.tx
+      .delete(monthTotals)
+      .where(inCompany(scope, monthTotals, isAnyOf(monthTotals.categoryId, stale)));
+  }
+  return kept;
+}
+
+/** The kept totals that the changes move. */
+function moveBy(kept: Totals, month: Month, { written, replaced }: LossChanges): Totals {
+  const moved: Totals = new Map();
+  const apply = (rows: readonly LossRow[], sign: 'plus' | 'minus'): void => {
+    for (const { categoryId, occurredAt, deleted, value } of rows) {
+      const total = moved.get(categoryId) ?? kept.get(categoryId);
+      if (!total || deleted || occurredAt < month.startsAt || occurredAt >= month.endsAt) continue;
+      moved.set(categoryId, toMoney(new Exact(total)[sign](value)));
+    }
+  };
+  apply(written, 'plus');
+  apply(replaced, 'minus');
+  return moved;
+}
+
+async function addUp(scope: WriteScope, month: Month, categoryIds: string[]): Promise<Totals> {
+  const totals: Totals = new Map(categoryIds.map((id) => [id, '0.00']));
+  if (totals.size === 0) return totals;
+  const rows = await scope.tx
+    .select({ categoryId: losses.categoryId, total: sum(losses.value).mapWith(toMoney) })
+    .from(losses)
+    .where(
+      inCompany(
+        scope,
+        losses,
+        isAnyOf(losses.categoryId, categoryIds),
+        gte(losses.occurredAt, month.startsAt),
+        lt(losses.occurredAt, month.endsAt),
+        eq(losses.deleted, false),
+      ),
+    )
+    .groupBy(losses.categoryId);
+  for (const { categoryId, total } of rows) totals.set(categoryId, total);
+  return totals;
+}
+
+/**
+ * Each category's sum for the month, merges aside. It is added up once, and then moved by each
+ * upload, so this must follow every write to `losses`, also when no category is wanted.
+ */
+export async function updateMonthTotals(
+  scope: WriteScope,
+  range: TimeRange,
+  categoryIds: readonly string[],
+  changes: LossChanges,
+): Promise<Totals> {
+  const month = { startsAt: toIso(range.from), endsAt: toIso(range.to) };
+  const kept = await keepOnly(scope, month, new Set(categoryIds));
+  const missing = categoryIds.filter((id) => !kept.has(id));
+  const fresh = [...moveBy(kept, month, changes), ...(await addUp(scope, month, missing))];
+  if (fresh.length > 0) {
+    const companyId = scope.company.id;
+    const rows = fresh.map(([categoryId, total]) => ({ companyId, categoryId, ...month, total }));
+    await scope.tx
+      .insert(monthTotals)
+      .select(unnested(monthTotals, rows))
+      .onConflictDoUpdate({
+        target: [monthTotals.companyId, monthTotals.categoryId],
+        set: { total: sql`excluded.total` },
+      });
+  }
+  return new Map([...kept, ...fresh]);
+}

@@ -1,0 +1,71 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { idsCountedUnder, survivorOf, type Mergeable } from '@retail-loss/domain/merges';
+import type { NewGoal } from '@retail-loss/domain/schemas/goal';
+import { eq, isNotNull, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { isAnyOf } from '../db/batches';
+import { onlyRow } from '../db/database';
+import { inCompany, type Scope, type WriteScope } from '../db/scope';
+import { requireEntries } from '../lists/queries';
+import { entries } from '../lists/table';
+import { goals, type GoalRow } from './table';
+
+export function selectGoals(scope: Scope, ...conditions: SQL[]): Promise<GoalRow[]> {
+  return scope.tx
+    .select()
+    .from(goals)
+    .where(inCompany(scope, goals, ...conditions));
+}
+
+/** Leaves out deleted goals, whose rows stay so that devices learn of the deletion. */
+export function listGoals(scope: Scope, ...conditions: SQL[]): Promise<GoalRow[]> {
+  return selectGoals(scope, eq(goals.deleted, false), ...conditions);
+}
+
+/** Only the categories that take part in a merge, since uploads read this each time. */
+export async function loadCategoryMerges(scope: Scope): Promise<Map<string, Mergeable>> {
+  const merged = await scope.tx
+    .select({ id: entries.id, mergedInto: entries.mergedInto })
+    .from(entries)
+    .where(
+      inCompany(scope, entries, eq(entries.list, 'categories'), isNotNull(entries.mergedInto)),
+    );
+  const involved = new Map<string, Mergeable>();
+  for (const { mergedInto: id } of merged) if (id) involved.set(id, { id, mergedInto: null });
+  for (const category of merged) involved.set(category.id, category);
+  return involved;
+}
+
+export async function updateGoal(
+  scope: WriteScope,
+  goal: GoalRow,
+  change: Partial<GoalRow>,
+): Promise<GoalRow> {
+  return onlyRow(
+    await scope.tx
+      .update(goals)
+      .set({ ...change, seq: scope.nextSeq() })
+      .where(inCompany(scope, goals, eq(goals.id, goal.id)))
+      .returning(),
+  );
+}
+
+export async function createGoal(
+  scope: WriteScope,
+  { id = randomUUID(), categoryId: named, ...fields }: NewGoal,
+): Promise<GoalRow> {
+  const [earlier] = await selectGoals(scope, eq(goals.id, id));
+  if (earlier) return earlier;
+  await requireEntries(scope, 'categories', [named]);
+
+  const merges = await loadCategoryMerges(scope);
+  const categoryId = survivorOf(named, merges)?.id ?? named;
+  const rivals = await listGoals(scope, isAnyOf(goals.categoryId, idsCountedUnder(named, merges)));
+  if (rivals.some(({ suspendedBy }) => suspendedBy === null)) throw new Refusal('duplicate_goal');
+  // The goal that won a merge has been deleted since, and this one replaces the one that lost.
+  const setAside = rivals.find((goal) => goal.categoryId === categoryId);
+  if (setAside) await updateGoal(scope, setAside, { deleted: true });
+
+  const goal = { ...fields, companyId: scope.company.id, id, categoryId, seq: scope.nextSeq() };
+  return onlyRow(await scope.tx.insert(goals).values(goal).returning());
+}
