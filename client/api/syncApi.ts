@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@retail-loss/domain/durations';
+import type { UsageHints } from '@retail-loss/domain/schemas/hints';
 import type { BatchReply, Loss } from '@retail-loss/domain/schemas/loss';
 import {
   SERVER_TIME_HEADER,
@@ -18,6 +19,7 @@ export interface SyncApi {
     feed: Name,
     query: { since: string | undefined; limit: number },
   ): Promise<Page<FeedRows[Name]>>;
+  hints(): Promise<UsageHints>;
   sendLosses(losses: readonly Loss[]): Promise<BatchReply>;
   sendPhoto(id: string, lossId: string, file: PhotoFile): Promise<unknown>;
   removePhoto(id: string): Promise<unknown>;
@@ -60,6 +62,7 @@ export function createSyncApi(
     async page<Name extends FeedName>(feed: Name, params: object) {
       return (await api.get<Page<FeedRows[Name]>>(`/${feed}`, { signal, params })).data;
     },
+    hints: async () => (await api.get<UsageHints>('/hints', quick)).data,
     async sendLosses(losses) {
       return (await api.post<BatchReply>('/sync/losses', { losses }, { signal })).data;
     },

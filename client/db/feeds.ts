@@ -3,9 +3,10 @@ import type { Photo } from '@retail-loss/domain/schemas/loss';
 import type { FeedName, FeedRows } from '@retail-loss/domain/schemas/sync';
 import { eq, not } from 'drizzle-orm';
 import { isAmong, upsertRows } from './bulk';
+import { storeItems } from './itemIndex';
 import type { Db, Topic } from './localDb';
 import { storeServerVersions } from './lossQueue';
-import { alerts, entries, feeds, goals, items, members, photos } from './schema';
+import { alerts, entries, feeds, goals, members, photos } from './schema';
 
 export type FeedPosition = typeof feeds.$inferSelect;
 
@@ -49,7 +50,7 @@ export const FEED_STORES: { [Name in FeedName]: FeedStore<FeedRows[Name]> } = {
   categories: entryFeed('categories'),
   reasons: entryFeed('reasons'),
   sectors: entryFeed('sectors'),
-  items: { topic: 'items', store: (db, rows) => upsertRows(db, items, rows) },
+  items: { topic: 'items', store: storeItems },
   members: { topic: 'members', store: (db, rows) => upsertRows(db, members, rows) },
   goals: { topic: 'goals', store: (db, rows) => upsertRows(db, goals, rows) },
   alerts: { topic: 'alerts', store: (db, rows) => upsertRows(db, alerts, rows) },

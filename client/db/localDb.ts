@@ -17,6 +17,7 @@ export type Topic =
   | 'losses'
   | 'photos'
   | 'drafts'
+  | 'hints'
   /** The last synced time, or the first sync's progress. */
   | 'sync'
   /** The user queued something to send. */

@@ -2,16 +2,26 @@ import type { Actor } from '@retail-loss/domain/lossAccess';
 import type { FeedName } from '@retail-loss/domain/schemas/sync';
 import { and, is, not, notInArray, sql } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { rebuildItemText } from './itemIndex';
 import type { Db, LocalDb } from './localDb';
 import { lossIsUnsent, visibleTo } from './losses';
 import { photoIsUnsent, trimPhotoFiles } from './photos';
 import * as schema from './schema';
 
 const { alerts, drafts, goals, losses, lossQueue, members, photoFiles, photos } = schema;
-const { storedValues, strandedLosses } = schema;
+const { draftPhotos, storedValues, strandedLosses } = schema;
 
 /** Tables that can hold something unsent. */
-const OWN_WORK = [losses, lossQueue, strandedLosses, photos, photoFiles, drafts, storedValues];
+const OWN_WORK = [
+  losses,
+  lossQueue,
+  strandedLosses,
+  photos,
+  photoFiles,
+  drafts,
+  draftPhotos,
+  storedValues,
+];
 
 export async function holdsHiddenLosses(db: Db, actor: Actor, now: number): Promise<boolean> {
   const hidden = await db
@@ -44,6 +54,7 @@ export async function keepOnlyUnsent(local: LocalDb): Promise<void> {
     for (const table of Object.values(schema)) {
       if (is(table, SQLiteTable) && !kept.has(table)) await db.delete(table);
     }
+    await rebuildItemText(db);
     await db.delete(losses).where(not(lossIsUnsent));
     await db.delete(photos).where(not(photoIsUnsent));
     await trimPhotoFiles(db, 0);

@@ -23,6 +23,8 @@ export interface StoredValues {
   /** The step that a device is at after meeting a restored server. */
   recovery: 'setAside' | 'pull' | null;
   lastSyncedAt: number;
+  /** When the usage hints were fetched, and the losses' cursor at that moment. */
+  hintsFetched: { at: number; head: string };
 }
 
 export async function getValue<Name extends keyof StoredValues>(

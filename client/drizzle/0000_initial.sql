@@ -88,6 +88,50 @@ CREATE TABLE `stranded_losses` (
 	`version` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `draft_photos` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`draft_id` text NOT NULL,
+	`type` text NOT NULL,
+	`bytes` blob NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `habits` (
+	`reason_id` text NOT NULL,
+	`sector_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`count` integer NOT NULL,
+	`last_at` integer NOT NULL,
+	PRIMARY KEY(`reason_id`, `sector_id`, `item_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `habits_by_time` ON `habits` (`last_at`);--> statement-breakpoint
+CREATE TABLE `item_ranks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`count` integer NOT NULL,
+	`usual_quantity` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `item_ranks_by_count` ON `item_ranks` (`count`,`id`);--> statement-breakpoint
+CREATE TABLE `item_codes` (
+	`item_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`code` text NOT NULL,
+	PRIMARY KEY(`item_id`, `kind`, `code`)
+);
+--> statement-breakpoint
+CREATE INDEX `item_codes_by_code` ON `item_codes` (`code`,`kind`,`item_id`);--> statement-breakpoint
+CREATE TABLE `item_names` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`words` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `item_names_id_unique` ON `item_names` (`id`);--> statement-breakpoint
+CREATE INDEX `item_names_in_order` ON `item_names` (`words`);--> statement-breakpoint
+CREATE TABLE `known_words` (
+	`word` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,

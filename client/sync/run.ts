@@ -6,6 +6,7 @@ import { getValue, setValue } from '@/db/storedValues';
 import type { Lock } from '@/platform/types';
 import { checkIn } from './checkIn';
 import type { SyncContext } from './context';
+import { refreshHints } from './hints';
 import { sendNextPhoto } from './photos';
 import { createPull } from './pull';
 import { createLossSender, isForbidden, refuseAllPending } from './sendLosses';
@@ -73,6 +74,8 @@ export function createRunner(context: SyncContext, lock: Lock): Runner {
       }
     };
     await sendAll(sendBatch);
+    // Hints only make recording quicker, so their failure stops no sync.
+    await Promise.allSettled([refreshHints(context, state)]);
     const pulled = await pull(HISTORY_FEEDS, state, isOver);
     await sendAll(async () => (await sendBatch()) || sendNextPhoto(context, failedPhotos));
     return pulled && !sent;
