@@ -5,15 +5,16 @@ import { isAmong } from './bulk';
 import type { Db, LocalDb, Topic } from './localDb';
 import { dropFromQueue, putInQueue, type QueuedLoss } from './lossQueue';
 import { photoIsUnsent, trimPhotoFiles } from './photos';
-import { drafts, items, losses, lossQueue, photos, strandedLosses } from './schema';
+import { drafts, items, losses, lossQueue, photos, storedValues, strandedLosses } from './schema';
 
 export interface OutboxCounts {
   /** Losses that wait to be sent, or have a photo that does. */
   pending: number;
   /** Refused losses and failed photos. */
   attention: number;
-  /** When the longest-waiting of them was queued. */
+  /** When the longest-waiting pending loss was queued. */
   oldestAt: number | null;
+  /** What a restored server lacks. 0 until the device has finished comparing. */
   stranded: number;
 }
 
@@ -37,8 +38,9 @@ export async function countOutbox(db: Db): Promise<OutboxCounts> {
         and loss_id not in (select id from ${lossQueue})),
     (select count(*) from ${lossQueue} where refusal is not null) +
       (select count(*) from ${photos} where ${photoIsUnsent} and refusal is not null),
-    (select min(queued_at) from ${lossQueue}),
-    (select count(*) from ${strandedLosses})`);
+    (select min(queued_at) from ${lossQueue} where refusal is null),
+    (select count(*) from ${strandedLosses}
+      where not exists (select 1 from ${storedValues} where name = 'recovery'))`);
   return { pending, attention, oldestAt, stranded };
 }
 

@@ -3,7 +3,7 @@ import type { Loss } from '@retail-loss/domain/schemas/loss';
 import type { FeedName } from '@retail-loss/domain/schemas/sync';
 import { and, eq, inArray, isNull, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import { isAmong, upsertRows } from './bulk';
-import type { Db } from './localDb';
+import type { Db, LocalDb } from './localDb';
 import { dropFromQueue, putInQueue, withoutLocalFields } from './lossQueue';
 import {
   entries,
@@ -132,4 +132,8 @@ async function retireUnconfirmed(db: Db, userId: string): Promise<void> {
 export async function listStranded(db: Db): Promise<Loss[]> {
   const rows = await db.select().from(strandedLosses).orderBy(strandedLosses.updatedAt);
   return rows.map(({ version }) => version);
+}
+
+export function discardStranded(local: LocalDb): Promise<unknown> {
+  return local.write(['sync'], (db) => db.delete(strandedLosses));
 }

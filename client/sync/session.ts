@@ -34,6 +34,8 @@ export interface Session {
   signOut: () => Promise<void>;
   /** Erases the current company's database, which could not be opened, and pulls it afresh. */
   replaceUnreadable: () => Promise<void>;
+  /** Resolves once the changes under way are over, such as a sign-out that the server caused. */
+  settled: () => Promise<void>;
 }
 
 interface Remembered {
@@ -170,6 +172,7 @@ export function createSession(
 
   return {
     restore: () => inTurn(follow),
+    settled: () => inTurn(() => Promise.resolve()),
     start: (grant) =>
       inTurn(async () => {
         await connection.keepTokens(grant);

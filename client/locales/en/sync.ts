@@ -1,1 +1,140 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  open: 'Sync status: {{status}}',
+  now: 'Sync now',
+  chip: {
+    synced: 'Synced',
+    loading: 'Syncing',
+    offline: 'Offline',
+    failing: 'Not synced',
+    pending_one: '{{count, number}} pending',
+    pending_other: '{{count, number}} pending',
+    attention_one: '{{count, number}} needs attention',
+    attention_other: '{{count, number}} need attention',
+  },
+  explained: {
+    synced: 'Everything on this device is on the server.',
+    loading: 'This device is getting the company’s data.',
+    offline: 'You can keep recording. Losses are sent when the connection returns.',
+    failing: 'The server gave an error. The app keeps trying.',
+    pending: 'Saved on this device, and sent as soon as the server can be reached.',
+    attention: 'The server did not accept these. They stay on this device until you decide.',
+  },
+  connection: 'Connection',
+  connected: 'Online',
+  waiting: 'Waiting to be sent',
+  lastSynced: 'Last synced',
+  never: 'Never',
+  nextTry: 'Next try',
+  firstSync: {
+    catalogue: 'Getting the catalogue',
+    history: 'Getting past losses. You can record meanwhile.',
+    count: '{{done, number}} of {{total, number}}',
+  },
+  problems: {
+    title: 'Needs attention',
+    retryAll: 'Retry all',
+    more_one: '{{count, number}} more shows once these are settled.',
+    more_other: '{{count, number}} more show once these are settled.',
+    unknownItem: 'Unknown item',
+    fix: 'Fix',
+    kinds: {
+      newLoss: 'Loss not accepted',
+      edit: 'Edit not accepted',
+      deletion: 'Deletion not accepted',
+      photo: 'Photo not sent',
+      photoRemoval: 'Photo not removed',
+    },
+    remedies: {
+      fix: 'Fix it, and it is sent again.',
+      pay: 'It is sent again by itself once the subscription is paid.',
+      ask: 'Ask a manager to make this change, then discard it here.',
+      retake: 'Discard it and take the photo again.',
+      retry: 'Try again. If it fails again, tell an administrator.',
+    },
+    discard: {
+      newLoss: 'Discard this loss?',
+      edit: 'Discard this edit?',
+      deletion: 'Keep this loss after all?',
+      photo: 'Discard this photo?',
+      photoRemoval: 'Keep this photo after all?',
+      gone: 'It exists only on this device, and cannot be brought back.',
+      kept: 'The loss stays as the server has it.',
+    },
+  },
+  stranded: {
+    title: 'Missing from the server',
+    text_one:
+      'The server was restored from a backup, and lacks {{count, number}} loss or edit by someone else. It is in no total. It returns if its author’s device syncs.',
+    text_other:
+      'The server was restored from a backup, and lacks {{count, number}} losses or edits by other people. They are in no total. Each returns if its author’s device syncs.',
+    fileName: 'missing-from-server',
+    deleted: 'Deleted',
+    discardTitle: 'Discard what the server lacks?',
+    discardText: 'This may be the only copy. Export it first.',
+  },
+  banners: {
+    view: 'View',
+    attention_one: '{{count, number}} entry was not accepted by the server.',
+    attention_other: '{{count, number}} entries were not accepted by the server.',
+    overdue: 'Some losses have waited over a day to be sent. Connect this device.',
+    stranded: 'The server was restored from a backup, and lacks some losses.',
+    update: 'A new version is ready.',
+    reload: 'Update',
+  },
+  device: {
+    title: 'On this device',
+    install: 'Install the app',
+    installHint: 'It opens from your home screen, also without a connection.',
+    evictable:
+      'This browser may clear the app’s data when it runs short of space. Installing the app prevents that.',
+  },
+  storageFull:
+    'This device has no space left, so nothing was saved. Free some space and try again.',
+  signedOut: {
+    removed: 'You were removed from the company. Anything unsent stays sealed on this device.',
+    refused: 'You were signed out. Sign in again, and anything unsent will be sent.',
+  },
+  server: {
+    label: 'Server address',
+    current: 'Server: {{address}}',
+    missing: 'This app does not know its server yet.',
+    set: 'Set',
+    hint: 'Whoever hosts your company’s server can give you this.',
+    invalid: 'Enter an address such as https://loss.example.com.',
+    unreachable: 'No Retail Loss server answers at this address.',
+  },
+  failures: {
+    insecure_address: {
+      title: 'This address is not secure',
+      text: 'Browsers only allow encrypted offline storage and the camera on HTTPS, or on localhost. Open the app at an address that starts with https://, or ask whoever hosts it to set one up.',
+    },
+    unsupported_browser: {
+      title: 'This browser cannot store the app’s data',
+      text: 'Use a current Chrome, Edge, Firefox or Safari, outside a private window, and let this site store data.',
+    },
+    no_cipher: {
+      title: 'This build cannot encrypt data',
+      text: 'The app stores nothing unencrypted. Install a build made with SQLCipher, not Expo Go.',
+    },
+    database_unreadable: {
+      title: 'The data on this device cannot be opened',
+      text: 'Nothing was changed or erased. Close the app’s other windows, check that the device has free space, and try again.',
+    },
+    database_newer: {
+      title: 'This app is older than its data',
+      text: 'A newer version saved the data on this device. Update the app to open it.',
+    },
+    needs_connection: {
+      title: 'Connect to finish setting up',
+      text: 'This device needs the server once more before it can work offline.',
+    },
+  },
+  startOver: {
+    action: 'Start over on this device',
+    title: 'Erase this device’s copy?',
+    text: 'Anything that was not sent is lost for good. The rest comes back from the server.',
+    confirm: 'Erase and start over',
+  },
+  signOut: 'Sign out',
+};

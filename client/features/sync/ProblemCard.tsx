@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { confirm } from '@/components/confirm';
+import { Column, Row } from '@/components/Layout';
+import { StatusPill } from '@/components/Marks';
+import { ErrorNotice } from '@/components/Notice';
+import { useFormat } from '@/components/useFormat';
+import { discardProblems, retryProblems, type SyncProblem } from '@/db/outbox';
+import { useWorkspace } from '@/store/workspace';
+import { remedyFor } from './remedies';
+
+/** One refused loss or failed photo: what it is, why, and what to do about it. */
+export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { db } = useWorkspace();
+  const { id, kind, code, loss } = problem;
+  const remedy = remedyFor(problem);
+  const itemName = problem.itemName ?? t('sync.problems.unknownItem');
+  const settle = useMutation({ mutationFn: (act: typeof retryProblems) => act(db, [id]) });
+
+  async function discard(): Promise<void> {
+    const isOnlyCopy = kind === 'newLoss' || kind === 'photo';
+    const confirmed = await confirm({
+      title: t(`sync.problems.discard.${kind}`),
+      text: t(`sync.problems.discard.${isOnlyCopy ? 'gone' : 'kept'}`),
+      confirmLabel: t('common.discard'),
+      destructive: isOnlyCopy,
+    });
+    if (confirmed) settle.mutate(discardProblems);
+  }
+
+  const fix = { label: t('sync.problems.fix'), onPress: () => router.push(`/losses/edit/${id}`) };
+  const retry = { label: t('common.retry'), onPress: () => settle.mutate(retryProblems) };
+  return (
+    <Card role="group" aria-label={itemName}>
+      <Column gap="md">
+        <Row style={styles.top}>
+          <Column grow gap="xxs">
+            <AppText variant="heading" numberOfLines={2}>
+              {itemName}
+            </AppText>
+            <AppText variant="meta" tone="secondary">
+              {format.quantity(loss.quantity, loss.unit)} ·{' '}
+              {format.date(loss.occurredAt, 'dateTime')}
+            </AppText>
+          </Column>
+          <AppText variant="amount">{format.money(loss.value)}</AppText>
+        </Row>
+        <Column gap="xs">
+          <Row>
+            <StatusPill
+              tone="danger"
+              icon="alert-circle"
+              label={t(`sync.problems.kinds.${kind}`)}
+            />
+          </Row>
+          <AppText variant="small">{t(`errors.${code}`)}</AppText>
+          <AppText variant="small" tone="secondary">
+            {t(`sync.problems.remedies.${remedy}`)}
+          </AppText>
+        </Column>
+        <ErrorNotice error={settle.error} />
+        <Row wrap>
+          <Button variant="secondary" style={styles.action} {...(remedy === 'fix' ? fix : retry)} />
+          <Button
+            variant="danger"
+            label={t('common.discard')}
+            style={styles.action}
+            onPress={() => void discard()}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, action: { flexGrow: 1 } });

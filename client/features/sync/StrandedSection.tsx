@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { confirm } from '@/components/confirm';
+import { Column } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import { useFormat } from '@/components/useFormat';
+import { discardStranded } from '@/db/recovery';
+import { shareFile } from '@/platform/share';
+import { useSyncStatus } from '@/store/sync';
+import { useWorkspace } from '@/store/workspace';
+import { strandedCsv } from './strandedCsv';
+
+export function StrandedSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { db } = useWorkspace();
+  const count = useSyncStatus(({ stranded }) => stranded);
+  const exporting = useMutation({
+    mutationFn: async () => {
+      const csv = await db.read((reader) => strandedCsv(reader, t, format));
+      await shareFile(`${t('sync.stranded.fileName')}.csv`, csv);
+    },
+  });
+  const discarding = useMutation({
+    mutationFn: async () => {
+      const confirmed = await confirm({
+        title: t('sync.stranded.discardTitle'),
+        text: t('sync.stranded.discardText'),
+        confirmLabel: t('common.discard'),
+        destructive: true,
+      });
+      if (confirmed) await discardStranded(db);
+    },
+  });
+  if (count === 0) return null;
+  return (
+    <Section title={t('sync.stranded.title')}>
+      <Card>
+        <Column gap="md">
+          <AppText variant="small">{t('sync.stranded.text', { count })}</AppText>
+          <ErrorNotice error={exporting.error ?? discarding.error} />
+          <Button
+            variant="secondary"
+            icon="download"
+            label={t('common.exportCsv')}
+            busy={exporting.isPending}
+            onPress={exporting.mutate}
+          />
+          <Button variant="danger" label={t('common.discard')} onPress={discarding.mutate} />
+        </Column>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import { DAY } from '@retail-loss/domain/durations';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { appShell } from '@/platform/appShell';
+import { useSyncStatus } from '@/store/sync';
+import { useWorkspace } from '@/store/workspace';
+import { FirstSyncCard } from './FirstSyncCard';
+import { useAppShell } from './useAppShell';
+
+/** What Home says about sync. Usually that is nothing. */
+export function SyncBanners(): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useWorkspace();
+  const { updateReady } = useAppShell();
+  const attention = useSyncStatus((status) => status.attention);
+  const stranded = useSyncStatus((status) => status.stranded > 0);
+  const overdue = useSyncStatus(
+    ({ oldestAt }) => oldestAt !== null && clock.now() - oldestAt > DAY,
+  );
+  const view = { label: t('sync.banners.view'), onPress: () => router.push('/sync') };
+  return (
+    <>
+      <FirstSyncCard />
+      {attention > 0 && (
+        <Notice
+          tone="danger"
+          text={t('sync.banners.attention', { count: attention })}
+          action={view}
+        />
+      )}
+      {overdue && (
+        <Notice tone="warning" icon="cloud-off" text={t('sync.banners.overdue')} action={view} />
+      )}
+      {stranded && <Notice tone="warning" text={t('sync.banners.stranded')} action={view} />}
+      {updateReady && (
+        <Notice
+          tone="accent"
+          icon="refresh-cw"
+          text={t('sync.banners.update')}
+          action={{ label: t('sync.banners.reload'), onPress: () => appShell.applyUpdate() }}
+        />
+      )}
+    </>
+  );
+}

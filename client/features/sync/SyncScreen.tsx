@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Unreachable } from '@/api/unreachable';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconWell } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { LinkRow, RowGroup, ValueRow } from '@/components/Rows';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useFormat } from '@/components/useFormat';
+import { space } from '@/constants/scales';
+import { appShell } from '@/platform/appShell';
+import { useSyncStatus } from '@/store/sync';
+import { useWorkspace } from '@/store/workspace';
+import { FirstSyncCard } from './FirstSyncCard';
+import { ProblemList } from './ProblemList';
+import { StrandedSection } from './StrandedSection';
+import { useAppShell } from './useAppShell';
+import { useSyncHeadline } from './useSyncHeadline';
+
+function Overview(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clock } = useWorkspace();
+  const { situation, label, icon, tone } = useSyncHeadline();
+  const { online, pending, lastSyncedAt, failure, nextTryAt } = useSyncStatus();
+  return (
+    <Column gap="lg">
+      <RowGroup>
+        <Row gap="lg" role="status" style={{ padding: space.lg }}>
+          <IconWell name={icon} tone={tone} />
+          <Column grow gap="xxs">
+            <AppText variant="figure">{label}</AppText>
+            <AppText variant="small" tone="secondary">
+              {t(`sync.explained.${situation}`)}
+            </AppText>
+          </Column>
+        </Row>
+        <ValueRow label={t('sync.connection')}>
+          {t(online ? 'sync.connected' : 'sync.chip.offline')}
+        </ValueRow>
+        {situation === 'attention' && pending > 0 && (
+          <ValueRow label={t('sync.waiting')}>{format.count(pending)}</ValueRow>
+        )}
+        <ValueRow label={t('sync.lastSynced')}>
+          {lastSyncedAt === null ? t('sync.never') : format.date(lastSyncedAt, 'dateTime')}
+        </ValueRow>
+        {failure && nextTryAt !== null && (
+          <ValueRow label={t('sync.nextTry')}>
+            {format.date(nextTryAt + clock.offset(), 'time')}
+          </ValueRow>
+        )}
+      </RowGroup>
+      {!(failure instanceof Unreachable) && <ErrorNotice error={failure} />}
+    </Column>
+  );
+}
+
+function KeepOnDevice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { installable, evictable } = useAppShell();
+  if (!installable && !evictable) return null;
+  return (
+    <Section title={t('sync.device.title')}>
+      {evictable && <Notice text={t('sync.device.evictable')} />}
+      {installable && (
+        <RowGroup>
+          <LinkRow
+            icon="smartphone"
+            title={t('sync.device.install')}
+            description={t('sync.device.installHint')}
+            onPress={() => void appShell.install()}
+          />
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const syncing = useMutation({ mutationFn: useWorkspace().engine.syncNow });
+  const footer = (
+    <Button
+      icon="refresh-cw"
+      label={t('sync.now')}
+      busy={syncing.isPending}
+      onPress={syncing.mutate}
+    />
+  );
+  return (
+    <Screen title={t('sync.title')} footer={footer}>
+      <Overview />
+      <FirstSyncCard />
+      <ProblemList />
+      <StrandedSection />
+      <KeepOnDevice />
+    </Screen>
+  );
+}

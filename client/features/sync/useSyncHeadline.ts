@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/constants/colors';
+import { useSyncStatus, type SyncStatus } from '@/store/sync';
+
+const LOOKS = {
+  attention: { icon: 'alert-circle', tone: 'danger' },
+  pending: { icon: 'upload-cloud', tone: 'warning' },
+  offline: { icon: 'cloud-off', tone: 'secondary' },
+  failing: { icon: 'alert-triangle', tone: 'warning' },
+  loading: { icon: 'download-cloud', tone: 'secondary' },
+  synced: { icon: 'check', tone: 'accent' },
+} as const satisfies Record<string, { icon: IconName; tone: Tone }>;
+
+type Situation = keyof typeof LOOKS;
+
+export interface SyncHeadline {
+  situation: Situation;
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function situationOf({ attention, pending, online, failure, firstSync }: SyncStatus): Situation {
+  if (attention > 0) return 'attention';
+  if (pending > 0) return 'pending';
+  if (!online) return 'offline';
+  if (failure) return 'failing';
+  return firstSync ? 'loading' : 'synced';
+}
+
+/** The one thing most worth knowing about sync. */
+export function useSyncHeadline(): SyncHeadline {
+  const { t } = useTranslation();
+  const [situation, count, online] = useSyncStatus(
+    useShallow(
+      (status) => [situationOf(status), status.attention || status.pending, status.online] as const,
+    ),
+  );
+  const { icon, tone } = LOOKS[situation];
+  return {
+    situation,
+    tone,
+    label: t(`sync.chip.${situation}`, { count }),
+    icon: situation === 'pending' && !online ? LOOKS.offline.icon : icon,
+  };
+}
