@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
 import { ROLES } from '../roles';
-import { email, problem, stored, text } from './fields';
+import { email, name, problem, stored, text } from './fields';
 
 export const newPassword = text
   .min(LIMITS.passwordMinLength, problem('password_short'))
@@ -14,6 +15,38 @@ export const signInSchema = z.object({
   password: text
     .min(1, problem('required'))
     .max(LIMITS.passwordMaxLength, problem('password_long')),
+});
+
+export const CODE_DIGITS = 6;
+
+export const codeRequestSchema = z.object({
+  email,
+  /** The language of the mail. Accept-Language decides when it is left out. */
+  language: z.enum(LANGUAGES).optional(),
+});
+
+export const codeProofSchema = z.object({
+  email,
+  code: z
+    .string(problem('code_format'))
+    .overwrite((typed) => typed.replace(/\s/g, ''))
+    .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), problem('code_format')),
+});
+
+export const passwordChangeSchema = z.object({
+  /** Needed unless there is none yet, or this session has just begun with a code. */
+  currentPassword: text.max(LIMITS.passwordMaxLength, problem('password_long')).optional(),
+  password: newPassword,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+/** An empty name clears it. */
+export const profileSchema = z.object({
+  name: z
+    .string(problem('invalid'))
+    .nullable()
+    .transform((typed) => typed?.trim() || null)
+    .pipe(name.nullable()),
 });
 
 export const refreshSchema = z.object({ refreshToken: text.max(500) });
@@ -33,6 +66,12 @@ export const grantSchema = z.object({
   user: userSchema,
 });
 export type Grant = z.infer<typeof grantSchema>;
+
+export const codeGrantSchema = grantSchema.extend({
+  /** Whether this sign-in made the account. */
+  created: z.boolean(),
+});
+export type CodeGrant = z.infer<typeof codeGrantSchema>;
 
 const role = z.enum(ROLES);
 

@@ -36,3 +36,7 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const inviteProofSchema = z.object({ token: text.max(500).optional() });
+
+/** What an invite's link shows to whoever holds it. */
+export const invitePreviewSchema = z.object({ email: z.string(), companyName: z.string(), role });
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
