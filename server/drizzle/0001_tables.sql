@@ -42,6 +42,7 @@ CREATE TABLE "refresh_tokens" (
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"previous_hash" text,
+	"code_used_at" timestamp(3) with time zone,
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -65,14 +66,16 @@ CREATE TABLE "users" (
 CREATE TABLE "invoices" (
 	"company_id" uuid NOT NULL,
 	"id" text NOT NULL,
+	"seq" bigint NOT NULL,
 	"plan" text NOT NULL,
 	"amount" numeric(12, 2) NOT NULL,
 	"currency" text NOT NULL,
 	"status" text NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
 	"issued_at" timestamp(3) with time zone NOT NULL,
-	"settled_at" timestamp(3) with time zone,
-	"paid_through" timestamp(3) with time zone,
-	CONSTRAINT "invoices_company_id_id_pk" PRIMARY KEY("company_id","id")
+	"paid_at" timestamp(3) with time zone,
+	CONSTRAINT "invoices_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invoices_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
 ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -87,6 +90,7 @@ CREATE TABLE "companies" (
 	"trial_ends_at" timestamp(3) with time zone NOT NULL,
 	"paid_through" timestamp(3) with time zone,
 	"canceled_at" timestamp(3) with time zone,
+	"payment_failed_at" timestamp(3) with time zone,
 	"plan" text,
 	"last_seq" bigint DEFAULT 0 NOT NULL
 );
@@ -206,7 +210,7 @@ CREATE TABLE "members" (
 	"role" text NOT NULL,
 	"status" text NOT NULL,
 	"invited_at" timestamp(3) with time zone NOT NULL,
-	"invite_token_hash" text,
+	"invite_seed" text,
 	"invite_expires_at" timestamp(3) with time zone,
 	CONSTRAINT "members_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
@@ -273,6 +277,7 @@ CREATE INDEX "losses_category" ON "losses" USING btree ("category_id","company_i
 CREATE UNIQUE INDEX "members_feed" ON "members" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_user" ON "members" USING btree ("user_id","company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("email","company_id");--> statement-breakpoint
+CREATE INDEX "members_invite" ON "members" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_feed" ON "photos" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "photos_loss" ON "photos" USING btree ("loss_id","company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "device_tokens_token" ON "device_tokens" USING btree ("company_id","token");--> statement-breakpoint

@@ -1,11 +1,15 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
+import { billingSettings } from './billing/settings';
+import { mailSettings } from './mail/settings';
 
 const PORT_FIX = 'must be a whole number from 0 to 65535, such as 8080';
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
 const settingsSchema = z.object({
+  ...billingSettings,
+  ...mailSettings,
   PORT: z.coerce.number(PORT_FIX).int(PORT_FIX).min(0, PORT_FIX).max(65535, PORT_FIX).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z

@@ -79,7 +79,8 @@ export const auth = {
     action: 'Sign out',
     unsentTitle_one: '1 record has not been sent',
     unsentTitle_other: '{{count, number}} records have not been sent',
-    unsentText: 'What is unsent stays locked on this device, and syncs when you sign in here again.',
+    unsentText:
+      'What is unsent stays locked on this device, and syncs when you sign in here again.',
     anyway: 'Sign out anyway',
   },
   welcome: {

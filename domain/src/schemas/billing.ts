@@ -27,7 +27,13 @@ export const invoiceSchema = z.object({
 export type Invoice = z.infer<typeof invoiceSchema>;
 
 export const billingStatusSchema = companySchema
-  .pick({ subscriptionStatus: true, plan: true, trialEndsAt: true, paidThrough: true, canceledAt: true })
+  .pick({
+    subscriptionStatus: true,
+    plan: true,
+    trialEndsAt: true,
+    paidThrough: true,
+    canceledAt: true,
+  })
   .extend({
     prices: z.record(plan, stored.decimal),
     currency: z.string(),

@@ -56,6 +56,7 @@ export const companySchema = z.object({
   trialEndsAt: stored.time,
   paidThrough: stored.time.nullable(),
   canceledAt: stored.time.nullable(),
+  paymentFailedAt: stored.time.nullish(),
   subscriptionStatus: z.enum(SUBSCRIPTION_STATUSES),
   plan: z.enum(PLANS).nullable(),
 });

@@ -1,8 +1,12 @@
 import * as z from 'zod';
+import { DAY } from '../durations';
+import { LANGUAGES } from '../languages';
 import { ROLES } from '../roles';
 import { email, stored, text } from './fields';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
+
+export const INVITE_LIFE = 14 * DAY;
 
 const role = z.enum(ROLES);
 
@@ -22,7 +26,12 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const memberChangeSchema = z.object({ role });
 
-export const newInviteSchema = z.object({ email, role });
+export const newInviteSchema = z.object({
+  email,
+  role,
+  /** The language of the mail. Accept-Language decides when it is left out. */
+  language: z.enum(LANGUAGES).optional(),
+});
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
 export const inviteSchema = z.object({
@@ -34,6 +43,9 @@ export const inviteSchema = z.object({
   expiresAt: stored.time,
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const sentInviteSchema = inviteSchema.extend({ mailed: z.boolean() });
+export type SentInvite = z.infer<typeof sentInviteSchema>;
 
 export const inviteProofSchema = z.object({ token: text.max(500).optional() });
 

@@ -1,8 +1,9 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { eq, sql } from 'drizzle-orm';
+import type { Queries } from '../db/database';
 import { members } from '../members/table';
 import type { Services } from '../services';
-import { refreshTokens, serverSettings } from './table';
+import { refreshTokens, serverSettings, users, type UserRow } from './table';
 import { signInIdOf } from './tokens';
 
 export interface Caller {
@@ -31,4 +32,18 @@ export async function identifyCaller(services: Services, authorization = ''): Pr
     companyId ? [{ companyId, active: status === 'active' }] : [],
   );
   return { userId: rows[0].userId, signInId, epoch: rows[0].epoch, memberships };
+}
+
+/**
+ * Holds the caller's account until the transaction ends. It checks their sign-in again, since the
+ * address's real owner may have claimed the account while this request's body was arriving.
+ */
+export async function lockCaller(
+  tx: Queries,
+  { userId, signInId }: Caller,
+): Promise<{ user: UserRow; codeUsedAt: string | null }> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [signIn] = await tx.select().from(refreshTokens).where(eq(refreshTokens.id, signInId));
+  if (!user || !signIn) throw new Refusal('unauthorized');
+  return { user, codeUsedAt: signIn.codeUsedAt };
 }

@@ -1,16 +1,18 @@
+import { languageFor } from '@retail-loss/domain/languages';
 import {
-  accountSchema,
+  codeGrantSchema,
+  codeProofSchema,
+  codeRequestSchema,
   grantSchema,
   refreshSchema,
   signInSchema,
   signUpSchema,
 } from '@retail-loss/domain/schemas/account';
 import * as z from 'zod';
-import { companiesOf } from '../companies/queries';
 import { PUBLIC, type Api } from '../http/api';
-import { invitesFor } from '../invites/queries';
+import { sendCode, signInByCode } from './codes';
 import { endSignIn, refreshSignIn, startSignIn } from './tokens';
-import { createUser, loadUser, toUser, userWithPassword } from './users';
+import { createUser, userWithPassword } from './users';
 
 export function authRoutes(api: Api): void {
   const { services } = api;
@@ -26,7 +28,36 @@ export function authRoutes(api: Api): void {
   api.post(
     '/auth/login',
     { config: PUBLIC, schema: { summary: 'Sign in by password', body: signInSchema, response } },
-    async ({ body }) => startSignIn(services, await userWithPassword(direct, body)),
+    async ({ body }) => startSignIn(services, await userWithPassword(services, body)),
+  );
+
+  api.post(
+    '/auth/code',
+    {
+      config: PUBLIC,
+      schema: { summary: 'Mail a code', body: codeRequestSchema, response: { 200: z.object({}) } },
+    },
+    async ({ body, headers }) => {
+      await sendCode(
+        services,
+        body.email,
+        body.language ?? languageFor(headers['accept-language']),
+      );
+      return {};
+    },
+  );
+
+  api.post(
+    '/auth/verify',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Sign in by code, creating the account if there is none',
+        body: codeProofSchema,
+        response: { 200: codeGrantSchema },
+      },
+    },
+    ({ body }) => signInByCode(services, body),
   );
 
   api.post(
@@ -44,29 +75,6 @@ export function authRoutes(api: Api): void {
     async ({ body }) => {
       await endSignIn(direct, body.refreshToken);
       return {};
-    },
-  );
-
-  api.get(
-    '/me',
-    {
-      schema: {
-        summary: 'The user, their companies and invites',
-        response: { 200: accountSchema },
-      },
-    },
-    async ({ caller }) => {
-      const user = await loadUser(direct, caller.userId);
-      const joined = await companiesOf(direct, user.id);
-      return {
-        user: toUser(user),
-        memberships: joined.map(({ company, role }) => ({
-          companyId: company.id,
-          companyName: company.name,
-          role,
-        })),
-        invites: await invitesFor(direct, user, services.clock()),
-      };
     },
   );
 }

@@ -24,6 +24,8 @@ export const refreshTokens = pgTable(
     tokenHash: text().notNull(),
     /** The token before the last rotation, good until its successor is used. */
     previousHash: text(),
+    /** Set when the sign-in began with a mailed code, which lets it replace the password. */
+    codeUsedAt: moment(),
     expiresAt: moment().notNull(),
   },
   (table) => [

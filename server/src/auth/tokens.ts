@@ -3,10 +3,10 @@ import { Refusal } from '@retail-loss/domain/errors';
 import type { Grant } from '@retail-loss/domain/schemas/account';
 import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Queries } from '../db/database';
 import type { Services } from '../services';
-import { hashSecret, newSecret } from './secrets';
+import { deriveSecret, hashSecret, newSecret } from './secrets';
 import { refreshTokens, users, type UserRow } from './table';
 import { toUser } from './users';
 
@@ -36,18 +36,27 @@ export async function signInIdOf({ clock, signingKey }: Services, token: string)
 }
 
 /** Signs in a user who has proven who they are. Call it outside a transaction. */
-export async function startSignIn(services: Services, user: UserRow): Promise<Grant> {
-  const { direct } = services.database;
+export async function startSignIn(
+  services: Services,
+  user: UserRow,
+  { codeUsedAt }: { codeUsedAt?: string } = {},
+): Promise<Grant> {
   const now = services.clock();
   const signIn = { id: randomUUID(), user, refreshToken: newSecret() };
-  await direct
-    .delete(refreshTokens)
-    .where(and(eq(refreshTokens.userId, user.id), lte(refreshTokens.expiresAt, toIso(now))));
-  await direct.insert(refreshTokens).values({
-    id: signIn.id,
-    userId: user.id,
-    tokenHash: hashSecret(signIn.refreshToken),
-    expiresAt: toIso(now + REFRESH_LIFE),
+  await services.database.transaction(async (tx) => {
+    // The password may have been revoked while it was being checked.
+    const [current] = await tx.select().from(users).where(eq(users.id, user.id)).for('share');
+    if (current?.passwordHash !== user.passwordHash) throw new Refusal('wrong_credentials');
+    await tx
+      .delete(refreshTokens)
+      .where(and(eq(refreshTokens.userId, user.id), lte(refreshTokens.expiresAt, toIso(now))));
+    await tx.insert(refreshTokens).values({
+      id: signIn.id,
+      userId: user.id,
+      tokenHash: hashSecret(signIn.refreshToken),
+      expiresAt: toIso(now + REFRESH_LIFE),
+      codeUsedAt,
+    });
   });
   return grant(services, signIn);
 }
@@ -61,9 +70,7 @@ function holds(token: string): SQL | undefined {
 export async function refreshSignIn(services: Services, token: string): Promise<Grant> {
   const { direct } = services.database;
   const now = services.clock();
-  const refreshToken = createHmac('sha256', services.signingKey)
-    .update(`refresh:${token}`)
-    .digest('base64url');
+  const refreshToken = deriveSecret(services.signingKey, `refresh:${token}`);
   const [signIn] = await direct
     .update(refreshTokens)
     .set({

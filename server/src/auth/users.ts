@@ -5,6 +5,8 @@ import type { User } from '@retail-loss/domain/schemas/account';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../db/database';
+import type { Services } from '../services';
+import { countAttempt, forgetAttempts } from './attempts';
 import { users, type UserRow } from './table';
 
 interface Credentials {
@@ -36,13 +38,26 @@ export async function createUser(
   return user;
 }
 
+/** One guess at an address's password, within the limit on guesses. */
+export async function passwordMatches(
+  services: Services,
+  { email, passwordHash }: Pick<UserRow, 'email' | 'passwordHash'>,
+  password: string,
+): Promise<boolean> {
+  await countAttempt(services, 'password', email);
+  // An unknown address costs one hash too, so that the reply's timing does not give it away.
+  if (!passwordHash) return hash(password).then(() => false);
+  const matches = await verify(passwordHash, password);
+  if (matches) await forgetAttempts(services, ['password'], email);
+  return matches;
+}
+
 export async function userWithPassword(
-  db: Queries,
+  services: Services,
   { email, password }: Credentials,
 ): Promise<UserRow> {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
-  // An unknown address costs one hash too, so that the reply's timing does not give it away.
-  if (!user?.passwordHash) await hash(password);
-  else if (await verify(user.passwordHash, password)) return user;
-  throw new Refusal('wrong_credentials');
+  const [user] = await services.database.direct.select().from(users).where(eq(users.email, email));
+  const matches = await passwordMatches(services, user ?? { email, passwordHash: null }, password);
+  if (!user || !matches) throw new Refusal('wrong_credentials');
+  return user;
 }

@@ -1,5 +1,6 @@
+import { INVOICE_STATUSES } from '@retail-loss/domain/schemas/billing';
 import { PLANS } from '@retail-loss/domain/subscription';
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { companies } from '../companies/table';
 import { moment, money, tenantWall } from '../db/columns';
 
@@ -9,16 +10,17 @@ export const invoices = pgTable(
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
-    id: text().notNull(),
+    /** Unique across companies, since the host names an invoice by it alone. */
+    id: text().notNull().unique(),
+    seq: bigint({ mode: 'number' }).notNull(),
     plan: text({ enum: PLANS }).notNull(),
     amount: money().notNull(),
     currency: text().notNull(),
-    status: text({ enum: ['paid', 'open', 'failed'] }).notNull(),
+    status: text({ enum: INVOICE_STATUSES }).notNull(),
+    withdrawn: boolean().notNull().default(false),
     issuedAt: moment().notNull(),
-    /** When it was marked paid or failed. */
-    settledAt: moment(),
-    /** The end of the time that its payment bought. */
-    paidThrough: moment(),
+    paidAt: moment(),
   },
   (table) => [primaryKey({ columns: [table.companyId, table.id] }), tenantWall()],
 );
+export type InvoiceRow = typeof invoices.$inferSelect;

@@ -23,6 +23,7 @@ async function start(): Promise<void> {
     });
   }
   console.log(`Retail Loss Tracking is running at ${server.url}`);
+  console.log(server.services.mailer.description);
 }
 
 if (process.argv[2] === 'start') await start().catch(fail);

@@ -8,7 +8,7 @@ import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { UserRow } from '../auth/table';
 import { onlyRow, type Queries } from '../db/database';
-import { numberChanges } from '../db/scope';
+import { numberChanges, type WriteScope } from '../db/scope';
 import type { WritingTenant } from '../http/tenant';
 import { createEntry } from '../lists/queries';
 import { members } from '../members/table';
@@ -64,14 +64,21 @@ export async function createCompany(
   return toCompany(company, now);
 }
 
+export async function updateCompany(
+  { tx, company, now }: WriteScope,
+  change: Partial<CompanyRow>,
+): Promise<Company> {
+  if (Object.keys(change).length > 0) {
+    await tx.update(companies).set(change).where(eq(companies.id, company.id));
+  }
+  return toCompany({ ...company, ...change }, now);
+}
+
 export async function changeCompany(
-  { tx, company, role, now }: WritingTenant,
+  tenant: WritingTenant,
   change: CompanyChange,
 ): Promise<Company> {
-  const fields = Object.keys(change);
-  if (fields.some((field) => field !== 'scaleLabel') && !can(role, 'manageCompany')) {
-    throw new Refusal('forbidden');
-  }
-  if (fields.length > 0) await tx.update(companies).set(change).where(eq(companies.id, company.id));
-  return toCompany({ ...company, ...change }, now);
+  const needsAdmin = Object.keys(change).some((field) => field !== 'scaleLabel');
+  if (needsAdmin && !can(tenant.role, 'manageCompany')) throw new Refusal('forbidden');
+  return updateCompany(tenant, change);
 }

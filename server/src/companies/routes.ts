@@ -6,7 +6,7 @@ import {
 } from '@retail-loss/domain/schemas/company';
 import { idParams } from '@retail-loss/domain/schemas/fields';
 import { pageSchema } from '@retail-loss/domain/schemas/sync';
-import { loadUser } from '../auth/users';
+import { lockCaller } from '../auth/caller';
 import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
 import { changeCompany, companiesOf, createCompany, toCompany } from './queries';
@@ -23,7 +23,7 @@ export function companyRoutes(api: Api): void {
     ({ body, caller, headers }) =>
       database.transaction(async (tx) => {
         const language = body.language ?? languageFor(headers['accept-language']);
-        const creator = await loadUser(tx, caller.userId);
+        const { user: creator } = await lockCaller(tx, caller);
         return createCompany(tx, { ...body, language }, { creator, now: clock() });
       }),
   );

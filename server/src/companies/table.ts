@@ -16,6 +16,7 @@ export const companies = pgTable(
     trialEndsAt: moment().notNull(),
     paidThrough: moment(),
     canceledAt: moment(),
+    paymentFailedAt: moment(),
     plan: text({ enum: PLANS }),
     /** The last change number given to one of the company's rows. */
     lastSeq: bigint({ mode: 'number' }).notNull().default(0),

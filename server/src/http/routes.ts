@@ -1,4 +1,6 @@
+import { accountRoutes } from '../auth/accountRoutes';
 import { authRoutes } from '../auth/routes';
+import { billingRoutes } from '../billing/routes';
 import { companyRoutes } from '../companies/routes';
 import { hintRoutes } from '../hints/routes';
 import { goalRoutes } from '../goals/routes';
@@ -14,7 +16,9 @@ import type { Api } from './api';
 import { healthRoutes } from './health';
 
 export const ROUTES: ((api: Api) => void)[] = [
+  accountRoutes,
   authRoutes,
+  billingRoutes,
   companyRoutes,
   goalRoutes,
   healthRoutes,

@@ -5,7 +5,7 @@ import { inCompany, type Scope, type WriteScope } from '../db/scope';
 import { found } from '../http/api';
 import { members, type MemberRow } from './table';
 
-export const NO_INVITE = { inviteTokenHash: null, inviteExpiresAt: null };
+export const NO_INVITE = { inviteSeed: null, inviteExpiresAt: null };
 
 export async function loadMember(scope: Scope, id: string): Promise<MemberRow> {
   return found(

@@ -1,6 +1,6 @@
 import { ROLES } from '@retail-loss/domain/roles';
 import { MEMBER_STATUSES } from '@retail-loss/domain/schemas/member';
-import { foreignKey, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { foreignKey, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { companies } from '../companies/table';
 import { feedColumns, feedRules, moment } from '../db/columns';
 
@@ -16,7 +16,8 @@ export const members = pgTable(
     role: text({ enum: ROLES }).notNull(),
     status: text({ enum: MEMBER_STATUSES }).notNull(),
     invitedAt: moment().notNull(),
-    inviteTokenHash: text(),
+    /** What the link's token is derived from. */
+    inviteSeed: text(),
     inviteExpiresAt: moment(),
   },
   (table) => [
@@ -24,6 +25,7 @@ export const members = pgTable(
     foreignKey({ columns: [table.companyId], foreignColumns: [companies.id] }),
     uniqueIndex('members_user').on(table.userId, table.companyId),
     uniqueIndex('members_email').on(table.email, table.companyId),
+    index('members_invite').on(table.id),
   ],
 );
 export type MemberRow = typeof members.$inferSelect;

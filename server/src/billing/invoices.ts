@@ -1,0 +1,110 @@
+import { toIso } from '@retail-loss/domain/durations';
+import { Refusal } from '@retail-loss/domain/errors';
+import {
+  coveredUntil,
+  isRenewalDue,
+  paidThroughAfter,
+  RENEWAL_NOTICE,
+  type Plan,
+} from '@retail-loss/domain/subscription';
+import { desc, eq } from 'drizzle-orm';
+import { randomBytes } from 'node:crypto';
+import { updateCompany } from '../companies/queries';
+import { onlyRow } from '../db/database';
+import { inCompany, type Scope, type WriteScope } from '../db/scope';
+import { found } from '../http/api';
+import { pricesOf, type BillingSettings } from './settings';
+import { invoices, type InvoiceRow } from './table';
+
+export type Outcome = 'paid' | 'failed';
+
+export function invoicesOf(scope: Scope): Promise<InvoiceRow[]> {
+  return scope.tx
+    .select()
+    .from(invoices)
+    .where(inCompany(scope, invoices))
+    .orderBy(desc(invoices.seq));
+}
+
+export async function loadInvoice(scope: Scope, id: string): Promise<InvoiceRow> {
+  return found(
+    await scope.tx
+      .select()
+      .from(invoices)
+      .where(inCompany(scope, invoices, eq(invoices.id, id))),
+  );
+}
+
+/** The row stays, so that the host can still mark it paid if its money was already on the way. */
+export async function withdrawOpenInvoice(scope: WriteScope): Promise<void> {
+  await scope.tx
+    .update(invoices)
+    .set({ status: 'failed', withdrawn: true })
+    .where(inCompany(scope, invoices, eq(invoices.status, 'open')));
+}
+
+/** A company has at most one open invoice. Asking for the same plan again gives the same one. */
+export async function openInvoice(
+  scope: WriteScope,
+  plan: Plan,
+  settings: BillingSettings,
+): Promise<InvoiceRow> {
+  const open = (await invoicesOf(scope)).find(({ status }) => status === 'open');
+  if (open?.plan === plan) return open;
+  await withdrawOpenInvoice(scope);
+  const invoice = {
+    companyId: scope.company.id,
+    id: `INV-${randomBytes(6).toString('hex').toUpperCase()}`,
+    seq: scope.nextSeq(),
+    plan,
+    amount: pricesOf(settings)[plan],
+    currency: settings.PRICE_CURRENCY,
+    status: 'open',
+    issuedAt: toIso(scope.now),
+  } as const;
+  return onlyRow(await scope.tx.insert(invoices).values(invoice).returning());
+}
+
+/** Runs whenever invoices are listed, so that renewals need no timer. */
+export async function openDueRenewal(scope: WriteScope, settings: BillingSettings): Promise<void> {
+  const { company, now } = scope;
+  if (!company.plan || !isRenewalDue(company, now)) return;
+  const dueSince = coveredUntil(company) - RENEWAL_NOTICE;
+  const billed = (await invoicesOf(scope)).some(
+    ({ status, withdrawn, issuedAt }) =>
+      status === 'open' || (status === 'failed' && !withdrawn && Date.parse(issuedAt) >= dueSince),
+  );
+  if (!billed) await openInvoice(scope, company.plan, settings);
+}
+
+/** A failed invoice can still be paid late. A paid one is final, so it never buys time twice. */
+export async function settleInvoice(
+  scope: WriteScope,
+  id: string,
+  outcome: Outcome,
+): Promise<InvoiceRow> {
+  const { tx, company, now } = scope;
+  const invoice = await loadInvoice(scope, id);
+  if (invoice.status === 'paid' || invoice.status === outcome) {
+    throw new Refusal('billing_conflict', {
+      message: `${id} is marked ${invoice.status} already.`,
+    });
+  }
+  if (outcome === 'failed') await updateCompany(scope, { paymentFailedAt: toIso(now) });
+  else {
+    await withdrawOpenInvoice(scope);
+    await updateCompany(scope, {
+      plan: invoice.plan,
+      paidThrough: toIso(paidThroughAfter(company, invoice.plan, now)),
+      canceledAt: null,
+      paymentFailedAt: null,
+    });
+  }
+  return onlyRow(
+    await tx
+      .update(invoices)
+      .set({ status: outcome, withdrawn: false, paidAt: outcome === 'paid' ? toIso(now) : null })
+      .where(inCompany(scope, invoices, eq(invoices.id, id)))
+      .returning(),
+  );
+}
