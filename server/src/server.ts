@@ -15,7 +15,9 @@ export async function runServer(config: Config, given?: Partial<Services>): Prom
     const app = await buildApp(services);
     const url = await app.listen({ host: config.HOST, port: config.PORT });
     const stop = async (): Promise<void> => {
-      await app.close();
+      // A connection that was busy when closing began would be kept alive for over a minute.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+      await app.close().finally(() => clearInterval(sweep));
       await services.database.close();
     };
     return { url, services, stop };
