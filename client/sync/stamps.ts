@@ -22,6 +22,8 @@ export function withCorrectedStamps(queued: QueuedLoss, reading: ClockReading): 
   return {
     ...queued,
     clockOffset: reading.offset,
+    refusal:
+      queued.refusal === 'stamp_ahead' && updatedAt <= reading.serverTime ? null : queued.refusal,
     version: {
       ...version,
       updatedAt: toIso(updatedAt),
