@@ -1,6 +1,6 @@
 import { idsCountedUnder, indexById, survivorOf } from './merges';
 import { nameKey } from './names';
-import type { Entry } from './schemas/entry';
+import type { Entry, ListName } from './schemas/entry';
 
 /** One list, ready for pickers, filters and charts. */
 export interface EntryList {
@@ -19,6 +19,11 @@ export interface EntryList {
 
 export function isActive(entry: Pick<Entry, 'archived' | 'mergedInto'>): boolean {
   return !entry.archived && entry.mergedInto === null;
+}
+
+/** Every loss needs a reason and a sector, so these lists never lose their last active entry. */
+export function mustKeepActive(list: ListName): boolean {
+  return list !== 'categories';
 }
 
 /** Ids break ties, so that the server and every device agree on the order. */

@@ -1,3 +1,4 @@
+export * from './entryUsage';
 export * from './goals';
 export * from './losses';
 export * from './recording';

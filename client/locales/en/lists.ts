@@ -63,6 +63,7 @@ export const lists = {
     noSector: 'None',
     offeredIn: 'Offered in',
     everySector: 'All sectors',
+    isArchived: 'Archived, so it is not offered.',
     mergedHere: 'Merged into this',
     stale: 'Someone else changed this first. It now stands as shown.',
     reapply: 'Reapply my changes',

@@ -65,6 +65,7 @@ export const lists: Messages['lists'] = {
     noSector: 'Nenhum',
     offeredIn: 'Aparece em',
     everySector: 'Todos os setores',
+    isArchived: 'Está no arquivo e não aparece nas opções.',
     mergedHere: 'Também contam aqui',
     stale: 'Outra pessoa alterou isto antes. Veja abaixo como ficou.',
     reapply: 'Refazer minhas alterações',

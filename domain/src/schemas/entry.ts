@@ -23,12 +23,13 @@ export const entrySchema = z.object({
 });
 export type Entry = z.infer<typeof entrySchema>;
 
-const entryFields = z.object({
+export const entryFields = z.object({
   name,
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/, problem('color_invalid')),
   sectorIds: z.array(id).max(LIMITS.entriesPerList),
   usualSectorId: id.nullable(),
 });
+export type EntryFields = z.infer<typeof entryFields>;
 
 /** With an `id` chosen by the caller, a retried request creates nothing twice. */
 export const newEntrySchema = entryFields.partial().extend({ name, id: id.optional() });

@@ -1,0 +1,86 @@
+import { reasonsOffered, searchEntries } from '@retail-loss/domain/entryChoices';
+import { tidyName } from '@retail-loss/domain/names';
+import type { ListName } from '@retail-loss/domain/schemas/entry';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { SearchField } from '@/components/SearchField';
+import { Sheet } from '@/components/Sheet';
+import { useCan } from '@/store/workspace';
+import { EntryOptions } from './EntryOptions';
+import { PickerAdd } from './PickerAdd';
+import { useEntries } from './useEntries';
+
+interface EntryPickerSheetProps {
+  list: ListName;
+  value: string | null | undefined;
+  /** Called with the chosen or newly added entry's id, just before `onClose`. */
+  onChange: (id: string) => void;
+  onClose: () => void;
+  /** Narrows reasons to those offered in this sector. */
+  sectorId?: string | null;
+}
+
+export function EntryPickerSheet({
+  list,
+  value,
+  onChange,
+  onClose,
+  sectorId,
+}: EntryPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const canAdd = useCan('editSetup');
+  const query = useEntries(list);
+  const sectors = useEntries('sectors').data;
+  const [search, setSearch] = useState('');
+  const name = tidyName(search);
+  const choose = (id: string): void => {
+    onChange(id);
+    onClose();
+  };
+
+  return (
+    <Sheet title={t(`lists.${list}.choose`)} onClose={onClose}>
+      <SearchField
+        label={t(canAdd ? `lists.${list}.searchOrAdd` : `lists.${list}.search`)}
+        autoCapitalize="sentences"
+        value={search}
+        onChangeText={setSearch}
+      />
+      <Loaded query={query}>
+        {(entries) => {
+          const offered =
+            list === 'reasons' && sectors
+              ? reasonsOffered(entries, sectors, sectorId)
+              : entries.active;
+          const shown = searchEntries(offered, name);
+          return (
+            <>
+              {shown.length > 0 && (
+                <EntryOptions
+                  label={t(`common.lists.${list}`)}
+                  entries={shown}
+                  value={value ? entries.survivor(value)?.id : undefined}
+                  onChange={choose}
+                />
+              )}
+              {shown.length === 0 && !canAdd && (
+                <Notice text={t(name ? 'lists.picker.noMatch' : 'lists.picker.askManager')} />
+              )}
+              {canAdd && (
+                <PickerAdd
+                  list={list}
+                  entries={entries}
+                  name={name}
+                  shown={shown}
+                  onChoose={({ id }) => choose(id)}
+                />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,109 @@
+import { nearMatchOf } from '@retail-loss/domain/entryNames';
+import type { Entry } from '@retail-loss/domain/schemas/entry';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '@/components/FormField';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { ColorChoice } from './ColorChoice';
+import { EditButton } from './EditButton';
+import { EntryField } from './EntryField';
+import type { ListContent } from './listContent';
+import { EntryStanding } from './EntryStanding';
+import { SectorLimitField } from './SectorLimitField';
+import { TwinNotice } from './TwinNotice';
+import { useEntryForm } from './useEntryForm';
+
+interface EntrySheetProps extends ListContent {
+  /** Left out to add a new one. */
+  entry?: Entry;
+  /** Turns to the entry that a typed name points to. */
+  onOpen: (entry: Entry) => void;
+  onClose: () => void;
+}
+
+/** The one form for adding and editing an entry of any list. */
+export function EntrySheet({ entry, onOpen, onClose, ...content }: EntrySheetProps): ReactElement {
+  const { list, entries, sectors } = content;
+  const { t } = useTranslation();
+  const { form, base, others, twin, reapply, error, saving, submit } = useEntryForm(
+    content,
+    entry,
+    onClose,
+  );
+  const { control, formState } = form;
+  const close = useDiscardGuard(formState.isDirty || reapply !== undefined, onClose);
+  const name = form.watch('name');
+  const elsewhere = ({ id }: Entry): boolean => !base || entries.survivor(id)?.id !== base.id;
+  const pointed = twin ?? (name !== base?.name && nearMatchOf(name, others.filter(elsewhere)));
+  const current = base && entries.byId.get(base.id);
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <EditButton label={t('common.save')} disabled={!!twin} busy={saving} onPress={submit} />
+    </>
+  );
+  return (
+    <Sheet title={t(`lists.${list}.${base ? 'edit' : 'add'}`)} onClose={close} footer={footer}>
+      {reapply && (
+        <Notice
+          tone="danger"
+          text={t('lists.form.stale')}
+          action={{ label: t('lists.form.reapply'), onPress: reapply }}
+        />
+      )}
+      <FormField
+        control={control}
+        name="name"
+        label={t('common.fields.name')}
+        autoFocus={!entry}
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      {pointed && (
+        <TwinNotice
+          list={list}
+          entries={entries}
+          twin={pointed}
+          near={!twin}
+          actionLabel={t('lists.form.open')}
+          onChoose={onOpen}
+        />
+      )}
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => <ColorChoice value={field.value} onChange={field.onChange} />}
+      />
+      {list === 'categories' && (
+        <Controller
+          control={control}
+          name="usualSectorId"
+          render={({ field }) => (
+            <EntryField
+              list="sectors"
+              label={t('lists.form.usualSector')}
+              hint={t('lists.form.usualSectorHint')}
+              noneLabel={t('lists.form.noSector')}
+              value={field.value}
+              onChange={(id) => field.onChange(id || null)}
+            />
+          )}
+        />
+      )}
+      {list === 'reasons' && sectors.active.length > 0 && (
+        <Controller
+          control={control}
+          name="sectorIds"
+          render={({ field }) => (
+            <SectorLimitField sectors={sectors} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
+      {current && <EntryStanding list={list} entries={entries} entry={current} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { LIST_NAMES, type ListName } from '@retail-loss/domain/schemas/entry';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { NotFoundScreen } from '@/features/shell/DeadEnds';
+import { ListEditor } from './ListEditor';
+import { useEntries } from './useEntries';
+import { useUsage } from './useUsage';
+
+/** One route serves all three lists, which keeps the editor out of the web's first load. */
+export function ListRoute(): ReactElement {
+  const params = useLocalSearchParams<{ list: string }>();
+  const list = LIST_NAMES.find((name) => name === params.list);
+  return list ? <ListLoader key={list} list={list} /> : <NotFoundScreen />;
+}
+
+function ListLoader({ list }: { list: ListName }): ReactElement {
+  const { t } = useTranslation();
+  const own = useEntries(list);
+  const sectors = useEntries('sectors');
+  const usageOf = useUsage(own.data);
+  if (own.data && sectors.data) {
+    return <ListEditor list={list} entries={own.data} sectors={sectors.data} usageOf={usageOf} />;
+  }
+  return (
+    <Screen title={t(`common.lists.${list}`)}>
+      <Loaded query={own.data ? sectors : own}>{() => null}</Loaded>
+    </Screen>
+  );
+}

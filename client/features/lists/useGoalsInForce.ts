@@ -1,0 +1,11 @@
+import type { EntryList } from '@retail-loss/domain/entryChoices';
+import { goalsInForce } from '@retail-loss/domain/goalMerges';
+import type { Goal } from '@retail-loss/domain/schemas/goal';
+import { listGoals } from '@/db/goals';
+import { useLocalQuery } from '@/store/localQuery';
+
+/** The goals of these entries, in their order. Only categories have any. */
+export function useGoalsInForce(ids: readonly string[], entries: EntryList): Goal[] | undefined {
+  const goals = useLocalQuery(['goalsOfEntries'], ['goals'], listGoals).data;
+  return goals && goalsInForce(ids, goals, entries.byId);
+}

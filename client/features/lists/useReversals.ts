@@ -1,0 +1,30 @@
+import type { Entry, ListName } from '@retail-loss/domain/schemas/entry';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '@/components/errorText';
+import { showToast } from '@/components/toast';
+import { useListEdit } from './useListEdit';
+
+export interface Reversals {
+  restore: (entry: Entry) => void;
+  unmerge: (ids: string[]) => void;
+}
+
+/** The edits that take one tap, from a row or from a toast's Undo. They report in a toast. */
+export function useReversals(list: ListName): Reversals {
+  const { t } = useTranslation();
+  const restore = useListEdit(list, (api, id: string) => api.change(id, { archived: false }));
+  const unmerge = useListEdit(list, (api, ids: string[]) => api.unmerge(ids));
+  const [sendRestore, sendUnmerge] = [restore.mutateAsync, unmerge.mutateAsync];
+  return useMemo(() => {
+    const report = (edit: Promise<unknown>, text: string): void =>
+      void edit.then(
+        () => showToast({ text }),
+        (error: unknown) => showToast({ tone: 'danger', text: errorText(t, error) }),
+      );
+    return {
+      restore: ({ id, name }) => report(sendRestore(id), t('lists.done.restored', { name })),
+      unmerge: (ids) => report(sendUnmerge(ids), t('lists.done.unmerged')),
+    };
+  }, [t, sendRestore, sendUnmerge]);
+}

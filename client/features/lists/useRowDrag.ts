@@ -1,0 +1,109 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
+
+/** A row held this close to an edge scrolls the list, faster the further it goes. */
+const EDGE_ROWS = 0.5;
+const SCROLL_RATE = 0.2;
+
+export interface Drag {
+  from: number;
+  to: number;
+}
+
+interface Hold extends Drag {
+  /** Where the held row's top is in the list's window, minus the pointer's page position. */
+  grip: number;
+  top: number;
+}
+
+interface RowDrag<Row> {
+  listRef: RefObject<FlashListRef<Row> | null>;
+  drag: Drag | null;
+  /** The held row's distance from the top of the list's window. */
+  top: Animated.Value;
+  handleProps: (index: number) => ViewProps;
+}
+
+/** Dragging in a recycled list of equally high rows, on the touch system that phone and web share. */
+export function useRowDrag<Row>(
+  count: number,
+  rowHeight: number,
+  onDrop: (drag: Drag) => void,
+): RowDrag<Row> {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const hold = useRef<Hold | null>(null);
+  const [top] = useState(() => new Animated.Value(0));
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const dragging = drag !== null;
+
+  const scrolled = (): number => listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+  const placeOf = (held: Hold): number =>
+    Math.max(0, Math.min(count - 1, Math.round((held.top + scrolled()) / rowHeight)));
+
+  // The list must go on scrolling under a finger that rests at its edge.
+  const follow = (): void => {
+    const [held, list] = [hold.current, listRef.current];
+    if (!held || !list) return;
+    const edge = rowHeight * EDGE_ROWS;
+    const lowest = list.getWindowSize().height - rowHeight - edge;
+    const beyond = Math.min(0, held.top - edge) + Math.max(0, held.top - lowest);
+    if (beyond !== 0) {
+      list.scrollToOffset({
+        offset: Math.max(0, scrolled() + beyond * SCROLL_RATE),
+        animated: false,
+      });
+    }
+    const to = placeOf(held);
+    if (to !== held.to) setDrag({ from: held.from, to: (held.to = to) });
+  };
+  const latestFollow = useRef(follow);
+  latestFollow.current = follow;
+  useEffect(() => {
+    if (!dragging) return;
+    let frame = requestAnimationFrame(function step() {
+      latestFollow.current();
+      frame = requestAnimationFrame(step);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [dragging]);
+
+  const moveTo = ({ nativeEvent }: GestureResponderEvent): void => {
+    if (!hold.current) return;
+    hold.current.top = hold.current.grip + nativeEvent.pageY;
+    top.setValue(hold.current.top);
+  };
+  const letGo = (): void => {
+    hold.current = null;
+    setDrag(null);
+  };
+
+  return {
+    listRef,
+    drag,
+    top,
+    handleProps: (index) => ({
+      onStartShouldSetResponder: () => true,
+      onResponderTerminationRequest: () => false,
+      onResponderGrant: (event) => {
+        const rowTop = index * rowHeight - scrolled();
+        hold.current = {
+          from: index,
+          to: index,
+          top: rowTop,
+          grip: rowTop - event.nativeEvent.pageY,
+        };
+        moveTo(event);
+        setDrag({ from: index, to: index });
+        // On Android this keeps the scroll view from taking the touch.
+        return true;
+      },
+      onResponderMove: moveTo,
+      onResponderRelease: () => {
+        if (hold.current) onDrop({ from: hold.current.from, to: placeOf(hold.current) });
+        letGo();
+      },
+      onResponderTerminate: letGo,
+    }),
+  };
+}
