@@ -50,12 +50,14 @@ export async function dropRoleFeeds(db: Db, readable: readonly FeedName[]): Prom
 /** Erases the company's data, and keeps what is unsent for a member who may be invited back. */
 export async function keepOnlyUnsent(local: LocalDb): Promise<void> {
   await local.write([], async (db) => {
-    const kept = new Set<unknown>(OWN_WORK);
+    // The usage totals follow the rows that stay.
+    const kept = new Set<unknown>([...OWN_WORK, schema.entryUsage]);
     for (const table of Object.values(schema)) {
       if (is(table, SQLiteTable) && !kept.has(table)) await db.delete(table);
     }
     await rebuildItemText(db);
     await db.delete(losses).where(not(lossIsUnsent));
+    await db.delete(schema.entryUsage).where(sql`losses = 0`);
     await db.delete(photos).where(not(photoIsUnsent));
     await trimPhotoFiles(db, 0);
     await db.delete(storedValues).where(notInArray(storedValues.name, ['epoch', 'recovery']));

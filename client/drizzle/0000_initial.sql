@@ -1,3 +1,13 @@
+CREATE TABLE `entry_usage` (
+	`id` text PRIMARY KEY NOT NULL,
+	`items` integer DEFAULT 0 NOT NULL,
+	`losses` integer DEFAULT 0 NOT NULL,
+	`value` integer DEFAULT 0 NOT NULL,
+	`recent_losses` integer DEFAULT 0 NOT NULL,
+	`recent_value` integer DEFAULT 0 NOT NULL,
+	`since` integer DEFAULT (unixepoch('now', '-90 days') * 1000) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `alerts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`company_id` text NOT NULL,
