@@ -1,0 +1,8 @@
+import type { Member } from '@retail-loss/domain/schemas/member';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listMembers } from '@/db/members';
+import { useLocalQuery } from '@/store/localQuery';
+
+export function useMembers(): UseQueryResult<Member[]> {
+  return useLocalQuery(['members'], ['members'], listMembers);
+}
