@@ -80,6 +80,12 @@ describe('a batch', () => {
     expect(await pullAll(admin, 'losses')).toEqual(afterFirst);
   });
 
+  test('keeps each time to the millisecond', async () => {
+    const times = [0, 7, 50, 500, 999].map((past) => clock.iso(past - SECOND));
+    await uploadLosses(admin, ...times.map((occurredAt) => buildLoss(shop, { occurredAt })));
+    expect((await pullAll(admin, 'losses')).rows.map((loss) => loss.occurredAt)).toEqual(times);
+  });
+
   test('may repeat an id, in any order', async () => {
     const first = buildLoss(shop);
     const [second, third] = [1, 2].map((n) => edited(first, n, { value: `${n}.00` }));

@@ -12,10 +12,16 @@ import {
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 
+/** Going through a Date took a sixth of a big page's time, so UTC text is only rearranged. */
+function isoFromPostgres(text: string): string {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`;
+}
+
 /** A time, read and written as ISO 8601 in UTC like everywhere else in the product. */
 export const moment = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: (text) => new Date(text).toISOString(),
+  fromDriver: isoFromPostgres,
 });
 
 export function money(): ReturnType<typeof numeric<'string'>> {
