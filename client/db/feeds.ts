@@ -6,7 +6,7 @@ import { isAmong, upsertRows } from './bulk';
 import { storeItems } from './itemIndex';
 import type { Db, Topic } from './localDb';
 import { storeServerVersions } from './lossQueue';
-import { alerts, entries, feeds, goals, members, photos } from './schema';
+import { alerts, entries, feeds, goals, members, photoFiles, photos } from './schema';
 
 export type FeedPosition = typeof feeds.$inferSelect;
 
@@ -42,7 +42,9 @@ async function storePhotos(db: Db, rows: readonly Photo[]): Promise<void> {
     not(photos.deleted),
   );
   const removed = rows.filter(({ deleted }) => deleted).map(({ id }) => id);
-  if (removed.length > 0) await db.delete(photos).where(isAmong(photos.id, removed));
+  if (removed.length === 0) return;
+  await db.delete(photos).where(isAmong(photos.id, removed));
+  await db.delete(photoFiles).where(isAmong(photoFiles.id, removed));
 }
 
 /** Where each feed's rows go. */

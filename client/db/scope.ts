@@ -1,4 +1,5 @@
 import type { Actor } from '@retail-loss/domain/lossAccess';
+import { can } from '@retail-loss/domain/roles';
 import type { FeedName } from '@retail-loss/domain/schemas/sync';
 import { and, is, not, notInArray, sql } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -23,21 +24,16 @@ const OWN_WORK = [
   storedValues,
 ];
 
-export async function holdsHiddenLosses(db: Db, actor: Actor, now: number): Promise<boolean> {
-  const hidden = await db
-    .select({ id: losses.id })
-    .from(losses)
-    .where(not(visibleTo(actor, now)))
-    .limit(1);
-  return hidden.length > 0;
-}
-
-/** Deletes the losses that this person may no longer see, with their photos. */
-export async function dropHiddenLosses(db: Db, actor: Actor, now: number): Promise<void> {
-  await db.delete(losses).where(not(visibleTo(actor, now)));
+/** Deletes the losses that this person may no longer see, and their photos. True if any went. */
+export async function dropHiddenLosses(db: Db, actor: Actor, now: number): Promise<boolean> {
+  if (can(actor.role, 'seeAllLosses')) return false;
+  const hidden = not(visibleTo(actor, now));
+  if ((await db.$count(losses, hidden)) === 0) return false;
+  await db.delete(losses).where(hidden);
   const lossIsGone = sql`${photos.lossId} not in (select ${losses.id} from ${losses})`;
   await db.delete(photos).where(and(lossIsGone, not(photoIsUnsent)));
   await trimPhotoFiles(db);
+  return true;
 }
 
 /** Empties what only some roles receive, so that the next pull brings this role's share. */

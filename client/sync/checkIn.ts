@@ -46,17 +46,16 @@ export async function checkIn({ db: local, api, clock, userId }: SyncContext): P
     if (restored) {
       await doubtEverything(db);
       await setValue(db, 'recovery', 'setAside');
-    } else if (rescoped) {
-      await dropRoleFeeds(db, readable);
-      await dropHiddenLosses(db, { userId, role }, clock.now());
-    }
+    } else if (rescoped) await dropRoleFeeds(db, readable);
 
+    // By the server's time, since a clock that has jumped ahead would drop them early and for good.
+    const aged = await dropHiddenLosses(db, { userId, role }, serverTime);
     const corrected = await correctStamps(db, reading, clock.now());
     const released = !isExpired(company, serverTime) && (await releaseHeld(db));
     if (restored || rescoped) return RESCOPED;
     return [
       ...(differs ? (['company'] as const) : []),
-      ...(corrected || released ? (['losses'] as const) : []),
+      ...(aged || corrected || released ? (['losses'] as const) : []),
     ];
   });
   local.announce(changed);

@@ -1,10 +1,7 @@
 import { SECOND } from '@retail-loss/domain/durations';
-import { can } from '@retail-loss/domain/roles';
 import { isRefusal } from '@/api/http';
 import { Unreachable } from '@/api/unreachable';
 import type { PhotoFile } from '@/db/photos';
-import { dropHiddenLosses, holdsHiddenLosses } from '@/db/scope';
-import { getValue } from '@/db/storedValues';
 import { jsonSlot } from '@/platform/jsonSlot';
 import type { Device } from '@/platform/types';
 import { retryDelay } from './backoff';
@@ -51,7 +48,7 @@ export function createEngine(
   name: string,
   onRemoved: () => void,
 ): SyncEngine {
-  const { db: local, api, clock, userId } = context;
+  const { db: local, api } = context;
   const runner = createRunner(context, (part, work) => device.lock(`${part}.${name}`, work));
   const storedSchedule = jsonSlot<Schedule>(device.plainStore, `schedule.${name}`);
   const listeners = new Set<(status: EngineStatus) => void>();
@@ -69,16 +66,6 @@ export function createEngine(
     listeners.forEach((listener) => listener(status));
   }
 
-  /** An operator's losses leave the device after 24 hours, online or not. */
-  async function dropExpired(): Promise<void> {
-    const standing = await local.read((db) => getValue(db, 'standing'));
-    if (!standing || can(standing.role, 'seeAllLosses')) return;
-    const actor = { userId, role: standing.role };
-    if (await local.read((db) => holdsHiddenLosses(db, actor, clock.now()))) {
-      await local.write(['losses', 'photos'], (db) => dropHiddenLosses(db, actor, clock.now()));
-    }
-  }
-
   // Shop Wi-Fi often stays up while the internet is down, and then no event tells of its return.
   function keepProbing(): void {
     cancelProbe ??= device.after(PROBE_INTERVAL, () => {
@@ -93,14 +80,12 @@ export function createEngine(
     attempts = failure ? attempts + 1 : 0;
     const delay = failure ? retryDelay(attempts, Math.random()) : POLL_INTERVAL;
     const nextTryAt = device.now() + delay;
-    if (failure) void Promise.allSettled([storedSchedule.set({ attempts, nextTryAt })]);
-    else if (status.failure || status.nextTryAt === null) {
-      void Promise.allSettled([storedSchedule.remove()]);
-    }
     report({ running: false, failure, nextTryAt, online: !(failure instanceof Unreachable) });
     if (!started) return;
     cancelNext = device.after(delay, () => void requestRun());
     if (failure) keepProbing();
+    const storing = failure ? storedSchedule.set({ attempts, nextTryAt }) : storedSchedule.remove();
+    void Promise.allSettled([storing]);
   }
 
   async function runOnce(): Promise<void> {
@@ -111,7 +96,6 @@ export function createEngine(
       () => null,
       (error: unknown) => (error instanceof Error ? error : new Error(String(error))),
     );
-    await Promise.allSettled([dropExpired()]);
     planNext(failure);
     if (isRefusal(failure, 'membership_removed')) onRemoved();
   }

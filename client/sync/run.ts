@@ -33,7 +33,12 @@ export function createRunner(context: SyncContext, lock: Lock): Runner {
 
   function pullSetup(): Promise<SyncState> {
     return lock('setup', async () => {
-      const state = await checkIn(context);
+      const state = await checkIn(context).catch(async (error: unknown) => {
+        // Someone who may not even ask may not send either.
+        if (isForbidden(error))
+          await local.write(['losses'], (db) => refuseAllPending(db, error.code));
+        throw error;
+      });
       await pull(SETUP_FEEDS, state);
       return state;
     });
@@ -57,11 +62,7 @@ export function createRunner(context: SyncContext, lock: Lock): Runner {
 
   /** True when the round sent nothing and pulled everything, so that no other is needed. */
   async function round(failedPhotos: Map<string, Refusal>): Promise<boolean> {
-    const state = await pullSetup().catch(async (error: unknown) => {
-      if (isForbidden(error))
-        await local.write(['losses'], (db) => refuseAllPending(db, error.code));
-      throw error;
-    });
+    const state = await pullSetup();
     const endsAt = clock.now() + ROUND;
     const isOver = (): boolean => clock.now() > endsAt;
     if (!(await recover(state, isOver))) return false;

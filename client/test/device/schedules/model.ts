@@ -1,0 +1,43 @@
+import { DAY } from '@retail-loss/domain/durations';
+
+const ROLE_REFUSALS = ['not_own_loss', 'edit_window_closed', 'undo_window_closed'];
+
+/** What people were told is saved, and which refusals each change could fairly meet. */
+export function createModel(clock: () => number) {
+  const losses = new Map();
+  let changes = [];
+
+  const changesBy = (person) => changes.filter((change) => change.person === person);
+  const allow = (person, codes) =>
+    changesBy(person).forEach(({ fair }) => codes.forEach((code) => fair.add(code)));
+
+  return {
+    losses,
+    /** The last change that each person saved to each loss. */
+    get changes() {
+      return changes;
+    },
+    saved(person, { id, note, deleted }, { photos = 0, believedRole }) {
+      if (!losses.has(id)) losses.set(id, { author: person, createdAt: clock() });
+      // A device that has yet to hear of a demotion still lets its user act as a manager.
+      const outranks = person.role === 'operator' && believedRole !== 'operator';
+      const earlier = changes.find((change) => change.person === person && change.id === id);
+      const fair = new Set([...(outranks ? ROLE_REFUSALS : []), ...(earlier?.fair ?? [])]);
+      changes = [
+        ...changes.filter((change) => change !== earlier),
+        { person, id, note, deleted, fair, photos: earlier?.photos ?? photos },
+      ];
+    },
+    discarded(person, id) {
+      changes = changes.filter((change) => change.person !== person || change.id !== id);
+    },
+    forbidden: (person) => allow(person, ['forbidden']),
+    demoted: (person) => allow(person, ROLE_REFUSALS),
+    faultsAreOver: () => changes.forEach(({ fair }) => fair.delete('forbidden')),
+    isFair({ person, id, fair }, code) {
+      if (code !== 'edit_arrived_late') return fair.has(code);
+      return person.mayBeOperator && clock() - losses.get(id).createdAt > 7 * DAY;
+    },
+    nextSchedule: () => void (changes = []),
+  };
+}
