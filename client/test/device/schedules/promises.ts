@@ -40,10 +40,12 @@ async function expectNothingLost(world, server, tally) {
     const { author } = model.losses.get(id);
     expect(current?.createdBy, `${note} is lost`).toBe(author.userId);
     const versions = [current, ...server.earlier.filter(({ lossId }) => lossId === id)];
-    const copies = versions.filter(
-      (version) =>
-        version.changedBy === person.userId && version.note === note && version.deleted === deleted,
+    const alike = versions.filter(
+      (version) => version.note === note && version.deleted === deleted,
     );
+    const own = alike.filter(({ changedBy }) => changedBy === person.userId);
+    // Two people who delete a loss in the same millisecond make one version.
+    const copies = deleted && own.length === 0 ? alike.slice(0, 1) : own;
     expect(copies.length, `${note} is lost or doubled`).toBe(1);
     if (versions.every(({ changedBy }) => changedBy === person.userId)) {
       expect(current, `${note} is lost to an earlier version`).toBe(copies[0]);
