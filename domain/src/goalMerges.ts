@@ -3,6 +3,14 @@ import type { Goal } from './schemas/goal';
 
 export type MergedGoal = Pick<Goal, 'id' | 'categoryId' | 'suspendedBy'>;
 
+/** The category that a goal counts for. */
+export function ownerOf(
+  { categoryId }: Pick<Goal, 'categoryId'>,
+  categories: ReadonlyMap<string, Mergeable>,
+): string {
+  return survivorOf(categoryId, categories)?.id ?? categoryId;
+}
+
 /** The goals in force for these unmerged categories, in the categories' order. */
 export function goalsInForce<Row extends MergedGoal>(
   categoryIds: readonly string[],
@@ -12,23 +20,26 @@ export function goalsInForce<Row extends MergedGoal>(
   const inForce = new Map(
     goals
       .filter((goal) => goal.suspendedBy === null)
-      .map((goal) => [survivorOf(goal.categoryId, categories)?.id, goal]),
+      .map((goal) => [ownerOf(goal, categories), goal]),
   );
   return categoryIds.flatMap((id) => inForce.get(id) ?? []);
 }
 
 /**
- * The goal that merging `sourceId` into the unmerged `targetId` suspends, when both have one.
- * `categories` is the list before the merge. The target's goal stays unless `keepGoal` says not.
+ * The goals in force among categories about to be merged into `targetId`, all but `kept`, each
+ * suspended by the merge whose undoing parts it from `kept`.
  */
-export function goalSuspendedByMerge(
-  { sourceId, targetId, keepGoal }: { sourceId: string; targetId: string; keepGoal?: string },
-  goals: readonly MergedGoal[],
+export function goalsSuspendedByMerge(
+  { targetId, kept }: { targetId: string; kept: MergedGoal },
+  inForce: readonly MergedGoal[],
   categories: ReadonlyMap<string, Mergeable>,
-): MergedGoal | undefined {
-  const [ofSource, ofTarget] = goalsInForce([sourceId, targetId], goals, categories);
-  if (!ofSource || !ofTarget) return undefined;
-  return { ...(ofSource.id === keepGoal ? ofTarget : ofSource), suspendedBy: sourceId };
+): MergedGoal[] {
+  return inForce
+    .filter((goal) => goal !== kept)
+    .map((goal) => {
+      const owner = ownerOf(goal, categories);
+      return { ...goal, suspendedBy: owner === targetId ? ownerOf(kept, categories) : owner };
+    });
 }
 
 /**
@@ -41,7 +52,7 @@ export function goalsChangedByUnmerge(
   goals: readonly MergedGoal[],
   categories: ReadonlyMap<string, Mergeable>,
 ): MergedGoal[] {
-  const under = (id: string): string | undefined => survivorOf(id, categories)?.id;
+  const under = (categoryId: string): string => ownerOf({ categoryId }, categories);
   const hadOneInForce = goalsInForce([sourceId, targetId], goals, categories).length > 0;
 
   return [sourceId, targetId].flatMap((side) => {

@@ -1,5 +1,6 @@
 import { isActive } from '@retail-loss/domain/entryChoices';
 import { sumUsage } from '@retail-loss/domain/entryUsage';
+import { ownerOf } from '@retail-loss/domain/goalMerges';
 import type { Entry, Merge } from '@retail-loss/domain/schemas/entry';
 import type { Goal } from '@retail-loss/domain/schemas/goal';
 import { useState, type ReactElement } from 'react';
@@ -47,9 +48,8 @@ export function MergeSheet({
   const ids = chosen.map(({ id }) => id).filter((id) => id !== target.id);
 
   const goals = useGoalsInForce([target.id, ...ids], entries);
-  const ownerOf = (goal: Goal): string | undefined => entries.survivor(goal.categoryId)?.id;
   const goalOf = (id: string | undefined): Goal | undefined =>
-    goals?.find((goal) => ownerOf(goal) === id);
+    goals?.find((goal) => ownerOf(goal, entries.byId) === id);
   const [goalOwner, setGoalOwner] = useState<string>();
   const keptGoal = goalOf(goalOwner) ?? goals?.[0];
   const goalText = ({ id }: Entry): string => {
@@ -118,7 +118,7 @@ export function MergeSheet({
           <EntryOptions
             label={t('lists.merge.keepGoal')}
             entries={chosen.filter(({ id }) => goalOf(id))}
-            value={keptGoal && ownerOf(keptGoal)}
+            value={keptGoal && ownerOf(keptGoal, entries.byId)}
             onChange={setGoalOwner}
             detailOf={goalText}
           />

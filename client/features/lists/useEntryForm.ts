@@ -52,11 +52,13 @@ export function useEntryForm(
       ? fieldsOf(entry)
       : { name: '', color: colorAt(entries.all.length), sectorIds: [], usualSectorId: null },
   });
-  const save = useListEdit(list, (api, fields: EntryFields) =>
-    base
-      ? api.change(id, { ...changedFields(fields, base), version: base.version })
-      : api.add({ ...fields, id }),
-  );
+  const save = useListEdit(list, async (api, fields: EntryFields) => {
+    if (base) return api.change(id, { ...changedFields(fields, base), version: base.version });
+    const created = await api.add({ ...fields, id });
+    // An earlier try arrived after all, and the form has been changed since.
+    const newer = changedFields(fields, created);
+    return Object.keys(newer).length > 0 ? api.change(id, newer) : created;
+  });
   const others = entries.all.filter((other) => other.id !== id);
   const twin = twinOf(form.watch('name'), others);
 

@@ -1,13 +1,12 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { idsCountedUnder, survivorOf, type Mergeable } from '@retail-loss/domain/merges';
 import type { NewGoal } from '@retail-loss/domain/schemas/goal';
-import { eq, isNotNull, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { isAnyOf } from '../db/batches';
 import { onlyRow } from '../db/database';
 import { inCompany, type Scope, type WriteScope } from '../db/scope';
-import { requireEntries } from '../lists/queries';
-import { entries } from '../lists/table';
+import { loadMerges, requireEntries } from '../lists/queries';
 import { goals, type GoalRow } from './table';
 
 export function selectGoals(scope: Scope, ...conditions: SQL[]): Promise<GoalRow[]> {
@@ -22,18 +21,8 @@ export function listGoals(scope: Scope, ...conditions: SQL[]): Promise<GoalRow[]
   return selectGoals(scope, eq(goals.deleted, false), ...conditions);
 }
 
-/** Only the categories that take part in a merge, since uploads read this each time. */
-export async function loadCategoryMerges(scope: Scope): Promise<Map<string, Mergeable>> {
-  const merged = await scope.tx
-    .select({ id: entries.id, mergedInto: entries.mergedInto })
-    .from(entries)
-    .where(
-      inCompany(scope, entries, eq(entries.list, 'categories'), isNotNull(entries.mergedInto)),
-    );
-  const involved = new Map<string, Mergeable>();
-  for (const { mergedInto: id } of merged) if (id) involved.set(id, { id, mergedInto: null });
-  for (const category of merged) involved.set(category.id, category);
-  return involved;
+export function loadCategoryMerges(scope: Scope): Promise<Map<string, Mergeable>> {
+  return loadMerges(scope, 'categories');
 }
 
 export async function updateGoal(

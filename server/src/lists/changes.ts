@@ -1,0 +1,101 @@
+import { inListOrder, isActive, mustKeepActive } from '@retail-loss/domain/entryChoices';
+import { Refusal } from '@retail-loss/domain/errors';
+import { idsCountedUnder, indexById, survivorOf } from '@retail-loss/domain/merges';
+import { entrySchema, type EntryChange, type ListName } from '@retail-loss/domain/schemas/entry';
+import { eq, isNull, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { isAnyOf } from '../db/batches';
+import { onlyRow } from '../db/database';
+import { inCompany, type Scope, type WriteScope } from '../db/scope';
+import { items } from '../items/table';
+import {
+  checkSectors,
+  inList,
+  loadEntry,
+  loadMerges,
+  refuseTwin,
+  requireEntries,
+  saveEntries,
+  selectEntries,
+} from './queries';
+import { entries, type EntryRow } from './table';
+
+export function staleEdit(current: EntryRow): Refusal {
+  return new Refusal('stale_edit', { details: { current: entrySchema.parse(current) } });
+}
+
+/** Refuses to archive or merge these entries if a list that needs an active one would have none. */
+export async function refuseLastActive(
+  scope: Scope,
+  list: ListName,
+  leaving: readonly EntryRow[],
+): Promise<void> {
+  const activeLeaving = leaving.filter(isActive).length;
+  if (!mustKeepActive(list) || activeLeaving === 0) return;
+  const active = inList(scope, list, eq(entries.archived, false), isNull(entries.mergedInto));
+  if ((await scope.tx.$count(entries, active)) === activeLeaving) throw new Refusal('last_entry');
+}
+
+/** Gives another category the active items that count under this one. Losses keep their own. */
+async function moveItems(scope: WriteScope, from: EntryRow, toId: string): Promise<void> {
+  await requireEntries(scope, 'categories', [toId]);
+  const merges = await loadMerges(scope, 'categories');
+  const to = await loadEntry(scope, 'categories', survivorOf(toId, merges)?.id ?? toId);
+  if (from.list !== 'categories' || from.mergedInto || to.archived || to.id === from.id) {
+    const message = 'moveItemsTo: Items move from an unmerged category to another, active one.';
+    throw new Refusal('invalid_input', { message });
+  }
+  const inCategory = isAnyOf(items.categoryId, idsCountedUnder(from.id, merges));
+  const moving = await scope.tx
+    .select({ id: items.id })
+    .from(items)
+    .where(inCompany(scope, items, inCategory, eq(items.archived, false)));
+  const ids = sql.param(moving.map(({ id }) => id));
+  const numbers = sql.param(moving.map(() => scope.nextSeq()));
+  await scope.tx
+    .update(items)
+    .set({ categoryId: to.id, seq: sql`moved.seq` })
+    .from(sql`unnest(${ids}::uuid[], ${numbers}::bigint[]) as moved(id, seq)`)
+    .where(inCompany(scope, items, sql`${items.id} = moved.id`));
+}
+
+export async function changeEntry(
+  scope: WriteScope,
+  entry: EntryRow,
+  { version = entry.version, moveItemsTo, ...change }: EntryChange,
+): Promise<EntryRow> {
+  const changed = { ...entry, ...change };
+  // An edit that changes nothing is never stale, so that one whose reply was lost can be repeated.
+  const repeated = isDeepStrictEqual(changed, entry);
+  if (!repeated && version !== entry.version) throw staleEdit(entry);
+  if (moveItemsTo) await moveItems(scope, entry, moveItemsTo);
+  if (repeated) return entry;
+
+  if (change.name) await refuseTwin(scope, entry.list, changed);
+  if (change.archived) await refuseLastActive(scope, entry.list, [entry]);
+  await checkSectors(scope, entry.list, [change]);
+  return onlyRow(await saveEntries(scope, [{ ...changed, version: entry.version + 1 }]));
+}
+
+/**
+ * The named entries share their places out in the given order, and all others keep theirs. This is
+ * no edit of an entry, so versions stay and nobody's open form goes stale.
+ */
+export async function reorderEntries(
+  scope: WriteScope,
+  list: ListName,
+  ids: string[],
+): Promise<EntryRow[]> {
+  const named = new Set(ids);
+  const before = inListOrder(await selectEntries(scope, list));
+  const byId = indexById(before);
+  const queue = [...named].map((id) => byId.get(id));
+  if (queue.includes(undefined)) throw new Refusal('not_found');
+  const after = before.map((entry) => (named.has(entry.id) && queue.shift()) || entry);
+  return saveEntries(
+    scope,
+    after.flatMap((entry, sortOrder) =>
+      entry.sortOrder === sortOrder ? [] : { ...entry, sortOrder },
+    ),
+  );
+}

@@ -1,0 +1,96 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import {
+  goalsChangedByUnmerge,
+  goalsInForce,
+  goalsSuspendedByMerge,
+  type MergedGoal,
+} from '@retail-loss/domain/goalMerges';
+import { indexById, survivorOf } from '@retail-loss/domain/merges';
+import type { ListName, Merge } from '@retail-loss/domain/schemas/entry';
+import type { WriteScope } from '../db/scope';
+import { listGoals, updateGoal } from '../goals/queries';
+import type { GoalRow } from '../goals/table';
+import { refuseLastActive, staleEdit } from './changes';
+import { loadEntries, loadMerges, requireEntries, saveEntries } from './queries';
+import type { EntryRow } from './table';
+
+function goalsOf(scope: WriteScope, list: ListName): Promise<GoalRow[]> {
+  return list === 'categories' ? listGoals(scope) : Promise.resolve([]);
+}
+
+async function saveSuspensions(
+  scope: WriteScope,
+  stored: readonly GoalRow[],
+  settled: ReadonlyMap<string, MergedGoal>,
+): Promise<void> {
+  for (const goal of stored) {
+    const { suspendedBy } = settled.get(goal.id) ?? goal;
+    if (suspendedBy !== goal.suspendedBy) await updateGoal(scope, goal, { suspendedBy });
+  }
+}
+
+/** Sets `mergedInto` where it differs, and gives every one of `sources` as it then stands. */
+async function point(
+  scope: WriteScope,
+  sources: readonly EntryRow[],
+  mergedInto: string | null,
+): Promise<EntryRow[]> {
+  const changed = sources
+    .filter((source) => source.mergedInto !== mergedInto)
+    .map((source) => ({ ...source, mergedInto, version: source.version + 1 }));
+  const saved = indexById(await saveEntries(scope, changed));
+  return sources.map((source) => saved.get(source.id) ?? source);
+}
+
+/** Only pointers change, never a loss or an item, which is what makes the undo exact. */
+export async function mergeEntries(
+  scope: WriteScope,
+  list: ListName,
+  { ids, into, keepGoal }: Merge,
+): Promise<EntryRow[]> {
+  const sources = await loadEntries(scope, list, ids);
+  await requireEntries(scope, list, [into]);
+  const merges = await loadMerges(scope, list);
+  const targetId = survivorOf(into, merges)?.id ?? into;
+  if (ids.includes(into) || ids.includes(targetId)) throw new Refusal('merge_cycle');
+  const taken = sources.find(({ mergedInto }) => mergedInto !== null && mergedInto !== into);
+  if (taken) throw staleEdit(taken);
+  if (sources.every(({ mergedInto }) => mergedInto)) return sources;
+  await refuseLastActive(scope, list, sources);
+
+  const goals = await goalsOf(scope, list);
+  const inForce = goalsInForce([targetId, ...new Set(ids)], goals, merges);
+  const kept = keepGoal ? inForce.find(({ id }) => id === keepGoal) : inForce[0];
+  if (keepGoal && !kept) {
+    const message = 'keepGoal: This goal is not in force for any of these categories.';
+    throw new Refusal('stale_edit', { message });
+  }
+  if (kept) {
+    const suspended = goalsSuspendedByMerge({ targetId, kept }, inForce, merges);
+    await saveSuspensions(scope, goals, indexById(suspended));
+  }
+  return point(scope, sources, into);
+}
+
+/** An entry that is not merged stays as it is, so the request can be repeated. */
+export async function unmergeEntries(
+  scope: WriteScope,
+  list: ListName,
+  ids: string[],
+): Promise<EntryRow[]> {
+  const sources = await loadEntries(scope, list, ids);
+  const goals = await goalsOf(scope, list);
+  if (goals.some(({ suspendedBy }) => suspendedBy)) {
+    const merges = await loadMerges(scope, list);
+    const settled = indexById<MergedGoal>(goals);
+    for (const { id, mergedInto } of sources) {
+      if (!mergedInto) continue;
+      const sides = { sourceId: id, targetId: survivorOf(id, merges)?.id ?? mergedInto };
+      merges.set(id, { id, mergedInto: null });
+      const changed = goalsChangedByUnmerge(sides, [...settled.values()], merges);
+      for (const goal of changed) settled.set(goal.id, goal);
+    }
+    await saveSuspensions(scope, goals, settled);
+  }
+  return point(scope, sources, null);
+}
