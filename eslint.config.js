@@ -42,7 +42,7 @@ export default defineConfig(
   ts.configs.recommended,
   { languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } } },
   {
-    files: ['client/*.js', 'client/test/native/**'],
+    files: ['client/*.cjs', 'client/test/native/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
