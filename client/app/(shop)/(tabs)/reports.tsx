@@ -1,0 +1,4 @@
+import { ReportsScreen } from '@/features/reports/ReportsScreen';
+import { guarded } from '@/features/shell/guarded';
+
+export default guarded('viewReports', ReportsScreen);

@@ -1,0 +1,73 @@
+import { momentOf } from '@retail-loss/domain/periods';
+import type { PushPayload, PushReceiver } from '@retail-loss/domain/push';
+import { PLATFORMS } from '@retail-loss/domain/schemas/goal';
+import { indexById, survivorOf } from '@retail-loss/domain/merges';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Platform } from 'react-native';
+import { localPush } from '@/api/push';
+import { showToast } from '@/components/toast';
+import { useFormat } from '@/components/useFormat';
+import { listEntries } from '@/db/entries';
+import { device } from '@/platform/device';
+import { notificationsRefused } from '@/platform/notifications';
+import { usePreferences } from '@/store/preferences';
+import { useOnline } from '@/store/sync';
+import { useCan, useCompany, useWorkspace } from '@/store/workspace';
+
+function usePush(): PushReceiver {
+  const workspace = useWorkspace();
+  return useMemo(() => {
+    const platform = PLATFORMS.find((name) => name === Platform.OS) ?? 'web';
+    return localPush(workspace, { ...device, platform, notificationsRefused });
+  }, [workspace]);
+}
+
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Turns the goal alerts of a manager or administrator into toasts. */
+export function AlertListener(): null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { db, userId, companyId } = useWorkspace();
+  const { timeZone } = useCompany();
+  const push = usePush();
+  const receives = useCan('receiveAlerts');
+  const online = useOnline();
+  const switchedOn = usePreferences(({ notifications }) => notifications);
+  // A toast in a hidden tab or a backgrounded app would be spent on nobody.
+  const inView = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+
+  // As a query, a registration that failed is tried again when the connection returns.
+  useQuery({
+    queryKey: [userId, companyId, 'pushRegistration'],
+    queryFn: () => push.register(),
+    enabled: receives && switchedOn && online,
+    staleTime: Infinity,
+  });
+
+  const announce = useEffectEvent(async (alert: PushPayload): Promise<void> => {
+    if (!switchedOn) return;
+    const categories = indexById(await db.read((reader) => listEntries(reader, 'categories')));
+    showToast({
+      tone: alert.level === 'over100' ? 'danger' : 'warning',
+      text: t(`goals.alerts.${alert.level}`, {
+        name: survivorOf(alert.categoryId, categories)?.name ?? t('common.fields.category'),
+        month: format.date(momentOf(`${alert.month}-15`, '12:00', timeZone), 'monthYear'),
+        total: format.money(alert.total),
+        max: format.money(alert.monthlyMax),
+      }),
+      action: { label: t('goals.alerts.view'), onPress: () => router.push('/setup/goals') },
+    });
+  });
+
+  useEffect(() => {
+    if (receives && inView) return push.onMessage((alert) => void announce(alert));
+  }, [push, receives, inView]);
+  return null;
+}

@@ -1,0 +1,133 @@
+import { dayKey, type PeriodUnit } from '@retail-loss/domain/periods';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddButton } from '@/components/AddButton';
+import { Card } from '@/components/Card';
+import { SegmentedChoice } from '@/components/Choices';
+import { EmptyState } from '@/components/EmptyState';
+import { Grid } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { TabScreen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useFormat } from '@/components/useFormat';
+import {
+  DASHBOARD_PERIODS,
+  loadOverview,
+  loadSixMonths,
+  type DashboardPeriod,
+} from '@/db/dashboard';
+import { hasLosses, type PeriodTotals } from '@/db/reports';
+import { Chart } from '@/features/charts/Chart';
+import { PartialHistoryNotice } from '@/features/reports/PartialHistoryNotice';
+import { usePeriodPoint } from '@/features/reports/usePeriodPoint';
+import { useReportQuery } from '@/features/reports/useReportQuery';
+import { useSyncStatus } from '@/store/sync';
+import { useCompany, useWorkspace } from '@/store/workspace';
+import { Figures } from './Figures';
+import { GoalsSection } from './GoalsSection';
+
+interface ChartSectionProps {
+  title: string;
+  kind: 'line' | 'columns';
+  unit: PeriodUnit;
+  rows: PeriodTotals[];
+}
+
+function ChartSection({ title, kind, unit, rows }: ChartSectionProps): ReactElement {
+  const periodPoint = usePeriodPoint();
+  return (
+    <Section title={title}>
+      <Card>
+        <Chart title={title} kind={kind} points={rows.map((row) => periodPoint(row, unit))} />
+      </Card>
+    </Section>
+  );
+}
+
+function SixMonths(): ReactElement {
+  const { t } = useTranslation();
+  const title = t('reports.dashboard.sixMonths');
+  return (
+    <Loaded query={useReportQuery(['sixMonths'], loadSixMonths)}>
+      {(rows) => <ChartSection title={title} kind="columns" unit="month" rows={rows} />}
+    </Loaded>
+  );
+}
+
+function Dashboard(): ReactElement {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<DashboardPeriod>('month');
+  const query = useReportQuery(['overview', period], (db, present) =>
+    loadOverview(db, period, present),
+  );
+  return (
+    <>
+      <SegmentedChoice
+        label={t('reports.period')}
+        options={DASHBOARD_PERIODS.map((value) => ({ value, label: t(`reports.units.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <Loaded query={query}>
+        {(overview) => (
+          <>
+            <Figures overview={overview} />
+            <Grid>
+              <ChartSection
+                title={t(`reports.dashboard.trend.${overview.period}`)}
+                kind="line"
+                unit={overview.trendUnit}
+                rows={overview.trend}
+              />
+              <SixMonths />
+            </Grid>
+            <GoalsSection />
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+/** Renders again only when the text does, and not at every poll. */
+function useLastSynced(today: string): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone } = useCompany();
+  return useSyncStatus(({ lastSyncedAt: at }) => {
+    if (at === null) return t('reports.dashboard.neverSynced');
+    const time = format.date(at, dayKey(at, timeZone) === today ? 'time' : 'dateTime');
+    return t('reports.dashboard.lastSynced', { time });
+  });
+}
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const lastSynced = useLastSynced(dayKey(useWorkspace().clock.now(), useCompany().timeZone));
+  const anyLosses = useReportQuery(['hasLosses'], hasLosses);
+  const record = { label: t('common.recordLoss'), onPress: () => router.push('/losses/new') };
+  return (
+    <TabScreen
+      title={t('common.tabs.dashboard')}
+      subtitle={lastSynced}
+      floating={anyLosses.data ? <AddButton {...record} /> : null}
+    >
+      <PartialHistoryNotice />
+      <Loaded query={anyLosses}>
+        {(any) =>
+          any ? (
+            <Dashboard />
+          ) : (
+            <EmptyState
+              icon="pie-chart"
+              title={t('reports.dashboard.empty.title')}
+              text={t('reports.dashboard.empty.text')}
+              action={record}
+            />
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  );
+}

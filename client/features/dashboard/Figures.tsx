@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconWell, type IconName } from '@/components/Icon';
+import { Column, Grid, Row } from '@/components/Layout';
+import { useFormat } from '@/components/useFormat';
+import type { Tone } from '@/constants/colors';
+import { space } from '@/constants/scales';
+import type { Overview } from '@/db/dashboard';
+import { ChangePill } from '@/features/reports/ChangePill';
+
+interface FigureProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  note?: string | undefined;
+  children: ReactNode;
+}
+
+function Figure({ icon, tone, label, note, children }: FigureProps): ReactElement {
+  return (
+    <Card role="group" aria-label={label} style={styles.card}>
+      <IconWell name={icon} tone={tone} />
+      <Column gap="xxs">
+        <AppText variant="small" tone="secondary">
+          {label}
+        </AppText>
+        {typeof children === 'string' ? (
+          <AppText variant="figure" numberOfLines={3}>
+            {children}
+          </AppText>
+        ) : (
+          <Row>{children}</Row>
+        )}
+        {note ? (
+          <AppText variant="meta" tone="secondary">
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+    </Card>
+  );
+}
+
+export function Figures({ overview }: { overview: Overview }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { period, total, previous, critical } = overview;
+  const none = t('reports.dashboard.none');
+  return (
+    <Grid narrow={2} wide={4}>
+      <Figure icon="dollar-sign" label={t('reports.totalValue')} note={t('common.losses', total)}>
+        {format.money(total.value)}
+      </Figure>
+      <Figure icon="package" label={t('reports.totalQuantity')}>
+        {/* A line may break between two units, but not between a number and its unit. */}
+        {format.quantities(total.quantities).replace(/(\d) /g, '$1\u00a0')}
+      </Figure>
+      <Figure
+        icon="alert-triangle"
+        tone={critical ? 'danger' : 'secondary'}
+        label={t('reports.dashboard.critical')}
+        note={critical && format.money(critical.value)}
+      >
+        {critical ? (critical.entry?.name ?? t('reports.unknown')) : none}
+      </Figure>
+      <Figure
+        icon="activity"
+        label={t('reports.change')}
+        note={t(`reports.dashboard.versus.${period}`)}
+      >
+        {total.count + previous.count > 0 ? (
+          <ChangePill current={total.value} previous={previous.value} />
+        ) : (
+          none
+        )}
+      </Figure>
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: space.sm, padding: space.md } });

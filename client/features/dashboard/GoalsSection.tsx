@@ -1,0 +1,61 @@
+import { goalPercent, isInForce } from '@retail-loss/domain/goals';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Grid } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import type { GoalProgress } from '@/db/goals';
+import { GoalBar } from '@/features/goals/GoalBar';
+import { useGoals } from '@/features/goals/useGoals';
+
+const MOST_GOALS = 12;
+
+function openGoals(): void {
+  router.push('/setup/goals');
+}
+
+function GoalCards({ goals }: { goals: GoalProgress[] }): ReactElement {
+  const { t } = useTranslation();
+  if (goals.length === 0) {
+    const action = { label: t('reports.dashboard.setGoals'), onPress: openGoals };
+    return <Notice icon="target" text={t('reports.dashboard.noGoals')} action={action} />;
+  }
+  const fullestFirst = goals
+    .map((goal) => ({ goal, percent: goalPercent(goal.total, goal.monthlyMax) }))
+    .sort((one, other) => other.percent - one.percent);
+  return (
+    <>
+      <Grid>
+        {fullestFirst.slice(0, MOST_GOALS).map(({ goal }) => (
+          <Card key={goal.id}>
+            <Column gap="sm">
+              <AppText variant="label">{goal.category.name}</AppText>
+              <GoalBar goal={goal} />
+            </Column>
+          </Card>
+        ))}
+      </Grid>
+      {goals.length > MOST_GOALS && (
+        <Button
+          variant="plain"
+          label={t('reports.showMore', { count: goals.length - MOST_GOALS })}
+          onPress={openGoals}
+        />
+      )}
+    </>
+  );
+}
+
+export function GoalsSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('reports.dashboard.goals')}>
+      <Loaded query={useGoals()}>{(goals) => <GoalCards goals={goals.filter(isInForce)} />}</Loaded>
+    </Section>
+  );
+}

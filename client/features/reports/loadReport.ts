@@ -1,0 +1,40 @@
+import { resolveRange, splitRange, untilToday, type RangeChoice } from '@retail-loss/domain/dateRanges';
+import type { PeriodUnit, TimeRange } from '@retail-loss/domain/periods';
+import { fittingUnit, unitsFor, type Dimension, type ReportType } from '@retail-loss/domain/reports';
+import type { Db } from '@/db/localDb';
+import {
+  categoryTrend,
+  totalsBy,
+  totalsByPeriod,
+  type GroupTotals,
+  type PeriodTotals,
+  type Present,
+  type TrendRow,
+} from '@/db/reports';
+
+export interface ReportRequest {
+  type: ReportType;
+  dates: RangeChoice;
+  /** How the period report divides its range. Null leaves that to the range's length. */
+  unit: PeriodUnit | null;
+}
+
+export type ReportData = { range: TimeRange } & (
+  | { type: 'period'; unit: PeriodUnit; rows: PeriodTotals[] }
+  | { type: 'trend'; compared: TimeRange; rows: TrendRow[] }
+  | { type: Dimension; rows: GroupTotals[] }
+);
+
+export async function loadReport(
+  db: Db,
+  { type, dates, unit: asked }: ReportRequest,
+  present: Present,
+): Promise<ReportData> {
+  const { now, timeZone } = present;
+  const whole = resolveRange(dates, now, timeZone);
+  const range = untilToday(whole, now, timeZone);
+  if (type === 'trend') return { type, range, ...(await categoryTrend(db, whole, present)) };
+  if (type !== 'period') return { type, range, rows: await totalsBy(db, type, range) };
+  const unit = asked && unitsFor(range).includes(asked) ? asked : fittingUnit(range);
+  return { type, range, unit, rows: await totalsByPeriod(db, splitRange(range, unit, timeZone)) };
+}
