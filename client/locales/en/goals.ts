@@ -12,7 +12,8 @@ export const goals = {
   deleted: 'Goal deleted',
   lead: 'Managers and administrators get an alert at 80% and at 100% of a goal, once a month.',
   spent: '{{total}} of {{max}}',
-  off: 'Off · {{max}} a month',
+  perMonth: '{{max}} a month',
+  off: 'Off',
   suspended: 'Set aside by a merge. It returns if the merge is undone.',
   empty: {
     title: 'No goals yet',

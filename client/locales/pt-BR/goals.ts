@@ -14,7 +14,8 @@ export const goals: Messages['goals'] = {
   deleted: 'Meta excluída',
   lead: 'Gerentes e administradores recebem um alerta em 80% e em 100% da meta, uma vez por mês.',
   spent: '{{total}} de {{max}}',
-  off: 'Desligada · {{max}} por mês',
+  perMonth: '{{max}} por mês',
+  off: 'Desligada',
   suspended: 'Suspensa por uma mesclagem. Ela volta se a mesclagem for desfeita.',
   empty: {
     title: 'Nenhuma meta ainda',

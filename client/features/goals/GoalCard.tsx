@@ -1,0 +1,65 @@
+import { isInForce } from '@retail-loss/domain/goals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { ColorDot } from '@/components/Marks';
+import { ErrorNotice } from '@/components/Notice';
+import { useFormat } from '@/components/useFormat';
+import { space } from '@/constants/scales';
+import type { GoalProgress } from '@/db/goals';
+import { useSetupEdit } from '@/store/setupEdit';
+import { GoalBar } from './GoalBar';
+
+interface GoalCardProps {
+  goal: GoalProgress;
+  editable: boolean;
+  onEdit: () => void;
+}
+
+export function GoalCard({ goal, editable, onEdit }: GoalCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toggle = useSetupEdit((api, active: boolean) => api.patch(`/goals/${goal.id}`, { active }));
+  const { name, color } = goal.category;
+  const perMonth = t('goals.perMonth', { max: format.money(goal.monthlyMax) });
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <ColorDot color={color} />
+        <Column grow>
+          <AppText variant="heading">{name}</AppText>
+        </Column>
+        <IconButton
+          icon="edit-2"
+          tone="secondary"
+          label={t('goals.editNamed', { name })}
+          disabled={!editable}
+          onPress={onEdit}
+        />
+        {!goal.suspendedBy && (
+          <Switch
+            aria-label={t('goals.switchNamed', { name })}
+            value={toggle.isPending ? toggle.variables : goal.active}
+            disabled={!editable}
+            onValueChange={(active) => toggle.mutate(active)}
+          />
+        )}
+      </Row>
+      {isInForce(goal) ? (
+        <GoalBar goal={goal} />
+      ) : (
+        <AppText variant="meta" tone="secondary">
+          {perMonth} · {t(goal.suspendedBy ? 'goals.suspended' : 'goals.off')}
+        </AppText>
+      )}
+      <ErrorNotice error={toggle.error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.sm, gap: space.xs } });

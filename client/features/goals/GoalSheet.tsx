@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPlain } from '@retail-loss/domain/formatting';
+import { goalFormSchema, type GoalForm } from '@retail-loss/domain/goalForm';
+import { readMoney } from '@retail-loss/domain/typedNumbers';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { problemText } from '@/components/errorText';
+import { FieldFrame } from '@/components/FieldFrame';
+import { FormField } from '@/components/FormField';
+import { ErrorNotice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/toast';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useFormat } from '@/components/useFormat';
+import type { GoalProgress } from '@/db/goals';
+import { EditButton } from '@/features/lists/EditButton';
+import { EntryField } from '@/features/lists/EntryField';
+import { useSetupEdit } from '@/store/setupEdit';
+import { useOnline } from '@/store/sync';
+
+interface GoalSheetProps {
+  /** Left out for a new goal. */
+  goal?: GoalProgress | undefined;
+  onClose: () => void;
+}
+
+export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(goalFormSchema(format.language)),
+    defaultValues: {
+      categoryId: goal?.categoryId ?? '',
+      monthlyMax: formatPlain(goal?.monthlyMax ?? '', format.language),
+    },
+  });
+  const reading = readMoney(useWatch({ control, name: 'monthlyMax' }), format.language);
+  const close = useDiscardGuard(formState.isDirty, onClose);
+
+  const save = useSetupEdit((api, form: GoalForm) =>
+    goal ? api.patch(`/goals/${goal.id}`, { monthlyMax: form.monthlyMax }) : api.post('/goals', form),
+  );
+  const remove = useSetupEdit((api, id: string) => api.delete(`/goals/${id}`));
+  const finishWith = (text: string): { onSuccess: () => void } => ({
+    onSuccess() {
+      showToast({ text });
+      onClose();
+    },
+  });
+  const submit = handleSubmit((form) => save.mutate(form, finishWith(t('goals.saved'))));
+  const askToDelete = async ({ id, category }: GoalProgress): Promise<void> => {
+    const confirmed = await confirm({
+      title: t('goals.deleteTitle', { name: category.name }),
+      text: t('goals.deleteText'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) remove.mutate(id, finishWith(t('goals.deleted')));
+  };
+
+  const footer = (
+    <>
+      <ErrorNotice error={save.error ?? remove.error} />
+      <EditButton label={t('common.save')} busy={save.isPending} onPress={() => void submit()} />
+      {goal && (
+        <Button
+          variant="danger"
+          label={t('goals.delete')}
+          busy={remove.isPending}
+          disabled={!online}
+          onPress={() => void askToDelete(goal)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={t(goal ? 'goals.edit' : 'goals.add')} onClose={close} footer={footer}>
+      {goal ? (
+        <FieldFrame label={t('common.fields.category')}>
+          <AppText tone="secondary">{goal.category.name}</AppText>
+        </FieldFrame>
+      ) : (
+        <Controller
+          control={control}
+          name="categoryId"
+          render={({ field, fieldState }) => (
+            <EntryField
+              list="categories"
+              label={t('common.fields.category')}
+              value={field.value}
+              onChange={field.onChange}
+              error={problemText(t, fieldState.error?.message)}
+            />
+          )}
+        />
+      )}
+      <FormField
+        control={control}
+        name="monthlyMax"
+        inputMode="decimal"
+        label={t('goals.monthlyMax')}
+        hint={reading.ok ? t('goals.perMonth', { max: format.money(reading.amount) }) : undefined}
+        onSubmitEditing={() => void submit()}
+      />
+    </Sheet>
+  );
+}

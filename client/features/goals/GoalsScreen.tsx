@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Column } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { GoalProgress } from '@/db/goals';
+import { useOnline } from '@/store/sync';
+import { GoalCard } from './GoalCard';
+import { GoalSheet } from './GoalSheet';
+import { useGoals } from './useGoals';
+
+export function GoalsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useGoals();
+  const online = useOnline();
+  const editable = online;
+  const [editing, setEditing] = useState<{ goal?: GoalProgress } | null>(null);
+  const add = { label: t('goals.add'), disabled: !editable, onPress: () => setEditing({}) };
+  return (
+    <Screen
+      title={t('goals.title')}
+      action={query.data?.length ? <IconButton filled icon="plus" tone="accent" {...add} /> : null}
+    >
+      {!online && <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />}
+      <Loaded query={query}>
+        {(goals) =>
+          goals.length === 0 ? (
+            <EmptyState icon="target" title={t('goals.empty.title')} text={t('goals.empty.text')}>
+              <Button {...add} />
+            </EmptyState>
+          ) : (
+            <Column gap="md">
+              <AppText variant="small" tone="secondary">
+                {t('goals.lead')}
+              </AppText>
+              {goals.map((goal) => (
+                <GoalCard
+                  key={goal.id}
+                  goal={goal}
+                  editable={editable}
+                  onEdit={() => setEditing({ goal })}
+                />
+              ))}
+            </Column>
+          )
+        }
+      </Loaded>
+      {editing && <GoalSheet goal={editing.goal} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
