@@ -1,4 +1,9 @@
-import { comparedRange, resolveRange, splitRange, untilToday } from '@retail-loss/domain/dateRanges';
+import {
+  comparedRange,
+  resolveRange,
+  splitRange,
+  untilToday,
+} from '@retail-loss/domain/dateRanges';
 import { periodAt, type PeriodUnit } from '@retail-loss/domain/periods';
 import { addTotals, fittingUnit, type Totals } from '@retail-loss/domain/reports';
 import type { Db } from './localDb';

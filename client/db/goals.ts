@@ -32,7 +32,9 @@ export async function listGoalProgress(
   return all
     .flatMap((goal) => {
       const { suspendedBy, categoryId } = goal;
-      const category = suspendedBy ? categories.get(categoryId) : survivorOf(categoryId, categories);
+      const category = suspendedBy
+        ? categories.get(categoryId)
+        : survivorOf(categoryId, categories);
       if (!category) return [];
       return { ...goal, category, total: (totals.get(category.id) ?? NO_TOTALS).value };
     })

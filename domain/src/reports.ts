@@ -2,7 +2,14 @@ import { Exact, isZero, sumMoney, toQuantity, type Unit } from './amounts';
 import { daysIn } from './dateRanges';
 import type { PeriodUnit, TimeRange } from './periods';
 
-export const REPORT_TYPES = ['period', 'category', 'reason', 'sector', 'operator', 'trend'] as const;
+export const REPORT_TYPES = [
+  'period',
+  'category',
+  'reason',
+  'sector',
+  'operator',
+  'trend',
+] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 export type Dimension = Exclude<ReportType, 'period' | 'trend'>;
 

@@ -73,7 +73,7 @@ export function TimeChart({ kind, points, width, height }: DrawingProps): ReactE
       <VictoryAxis
         crossAxis={false}
         tickValues={named}
-        tickFormat={(index: number) => ticks[index]}
+        tickFormat={(index: number) => ticks[index] ?? ''}
         style={{ axis: { stroke: colors.line }, ticks: hidden, grid: hidden, tickLabels }}
       />
       {kind === 'columns' && (

@@ -51,7 +51,11 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
   const none = t('reports.dashboard.none');
   return (
     <Grid narrow={2} wide={4}>
-      <Figure icon="dollar-sign" label={t('reports.totalValue')} note={t('common.losses', total)}>
+      <Figure
+        icon="dollar-sign"
+        label={t('reports.totalValue')}
+        note={t('common.losses', { count: total.count })}
+      >
         {format.money(total.value)}
       </Figure>
       <Figure icon="package" label={t('reports.totalQuantity')}>

@@ -42,8 +42,10 @@ export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   const reading = readMoney(useWatch({ control, name: 'monthlyMax' }), format.language);
   const close = useDiscardGuard(formState.isDirty, onClose);
 
-  const save = useSetupEdit((api, form: GoalForm) =>
-    goal ? api.patch(`/goals/${goal.id}`, { monthlyMax: form.monthlyMax }) : api.post('/goals', form),
+  const save = useSetupEdit<GoalForm>((api, form) =>
+    goal
+      ? api.patch(`/goals/${goal.id}`, { monthlyMax: form.monthlyMax })
+      : api.post('/goals', form),
   );
   const remove = useSetupEdit((api, id: string) => api.delete(`/goals/${id}`));
   const finishWith = (text: string): { onSuccess: () => void } => ({

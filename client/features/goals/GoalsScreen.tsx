@@ -9,6 +9,8 @@ import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { GoalProgress } from '@/db/goals';
+import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
+import { useIsExpired } from '@/features/billing/useIsExpired';
 import { useOnline } from '@/store/sync';
 import { GoalCard } from './GoalCard';
 import { GoalSheet } from './GoalSheet';
@@ -18,7 +20,8 @@ export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useGoals();
   const online = useOnline();
-  const editable = online;
+  const expired = useIsExpired();
+  const editable = online && !expired;
   const [editing, setEditing] = useState<{ goal?: GoalProgress } | null>(null);
   const add = { label: t('goals.add'), disabled: !editable, onPress: () => setEditing({}) };
   return (
@@ -26,6 +29,7 @@ export function GoalsScreen(): ReactElement {
       title={t('goals.title')}
       action={query.data?.length ? <IconButton filled icon="plus" tone="accent" {...add} /> : null}
     >
+      {expired && <ExpiredNotice />}
       {!online && <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />}
       <Loaded query={query}>
         {(goals) =>

@@ -46,7 +46,7 @@ export function ReportSummary({ report, title }: { report: Report; title: string
           </Row>
           <AppText variant="meta" tone="secondary">
             {previous === undefined
-              ? `${t('common.losses', total)} · ${format.quantities(total.quantities)}`
+              ? `${t('common.losses', { count: total.count })} · ${format.quantities(total.quantities)}`
               : t('reports.previousValue', { value: format.money(previous) })}
           </AppText>
         </Column>
@@ -56,7 +56,11 @@ export function ReportSummary({ report, title }: { report: Report; title: string
             <Legend color={colors.secondary} text={rangeText(format, data.compared)} />
           </Column>
         )}
-        <Chart title={title} kind={data.type === 'period' ? 'columns' : 'ranking'} points={points} />
+        <Chart
+          title={title}
+          kind={data.type === 'period' ? 'columns' : 'ranking'}
+          points={points}
+        />
         {points.length < lines.length && (
           <AppText variant="meta" tone="secondary">
             {t('reports.topOnly', { shown: points.length, count: lines.length })}

@@ -1,6 +1,16 @@
-import { resolveRange, splitRange, untilToday, type RangeChoice } from '@retail-loss/domain/dateRanges';
+import {
+  resolveRange,
+  splitRange,
+  untilToday,
+  type RangeChoice,
+} from '@retail-loss/domain/dateRanges';
 import type { PeriodUnit, TimeRange } from '@retail-loss/domain/periods';
-import { fittingUnit, unitsFor, type Dimension, type ReportType } from '@retail-loss/domain/reports';
+import {
+  fittingUnit,
+  unitsFor,
+  type Dimension,
+  type ReportType,
+} from '@retail-loss/domain/reports';
 import type { Db } from '@/db/localDb';
 import {
   categoryTrend,

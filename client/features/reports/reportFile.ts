@@ -34,18 +34,14 @@ function columnsOf(
     ];
   }
   // Dates in ISO form, which a spreadsheet reads and sorts in any language.
-  const dates = (['firstDay', 'lastDay'] as const).map(
-    (end): CsvColumn => [
-      t(`reports.range.${end}`),
-      ({ range = data.range }) => daySpanOf(range, timeZone)[end],
-    ],
-  );
-  const quantities = UNITS.map(
-    (unit): CsvColumn => [
-      `${t('common.fields.quantity')} (${unit})`,
-      (line) => ({ decimal: trimZeros(line.quantities[unit]) }),
-    ],
-  );
+  const dates = (['firstDay', 'lastDay'] as const).map((end): CsvColumn => [
+    t(`reports.range.${end}`),
+    ({ range = data.range }) => daySpanOf(range, timeZone)[end],
+  ]);
+  const quantities = UNITS.map((unit): CsvColumn => [
+    `${t('common.fields.quantity')} (${unit})`,
+    (line) => ({ decimal: trimZeros(line.quantities[unit]) }),
+  ]);
   return [
     ...(data.type === 'period' ? dates : [name]),
     amount(t('common.fields.value')),

@@ -57,7 +57,8 @@ export const reports: Messages['reports'] = {
     text: 'Escolha outras datas para ver este relatório.',
   },
   changeDates: 'Mudar datas',
-  partialHistory: 'O histórico ainda está chegando a este aparelho, e os totais podem estar abaixo do real.',
+  partialHistory:
+    'O histórico ainda está chegando a este aparelho, e os totais podem estar abaixo do real.',
   dashboard: {
     lastSynced: 'Última sincronização: {{time}}',
     neverSynced: 'Ainda não sincronizado',

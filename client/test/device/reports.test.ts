@@ -191,7 +191,8 @@ test('each report equals a naive sum over random losses, zones and merges', asyn
     const { format: dayOf } = new Intl.DateTimeFormat('sv', { timeZone });
     const within = (from) =>
       rows.filter(
-        ({ counted, at }) => counted && dayOf(at) >= dayAt(from) && dayOf(at) < dayAt(from + length),
+        ({ counted, at }) =>
+          counted && dayOf(at) >= dayAt(from) && dayOf(at) < dayAt(from + length),
       );
     const survivor = (position) => (merged[position] ? survivor(position + 1) : position);
     const keyBy = (type) => (row) => type + (type in LISTS ? survivor(row[type]) : row[type]);
@@ -203,7 +204,10 @@ test('each report equals a naive sum over random losses, zones and merges', asyn
       Object.fromEntries(
         lines
           .filter(({ count }) => count > 0)
-          .map(({ count, value, quantities, ...line }) => [keyOf(line), { count, value, quantities }]),
+          .map(({ count, value, quantities, ...line }) => [
+            keyOf(line),
+            { count, value, quantities },
+          ]),
       );
 
     for (const type of ['category', 'reason', 'sector', 'operator']) {
