@@ -2,7 +2,7 @@ import { DAY } from '@retail-loss/domain/durations';
 import { inListOrder } from '@retail-loss/domain/entryChoices';
 import { LIMITS } from '@retail-loss/domain/limits';
 import { LIST_NAMES } from '@retail-loss/domain/schemas/entry';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import { ok } from './support/people';
 import { addMember, buildLoss, createShop, pullAll, uploadLosses } from './support/shop';
@@ -46,7 +46,8 @@ describe('names', () => {
 
   test('awkward names come back as they went in', async () => {
     // These squared words grow fivefold when they are compared.
-    const squares = Array.from({ length: 200 }, (_, at) => 0x3300 + ((at * at * 7 + at) % 88));
+    const noise = createHash('shake256', { outputLength: 200 }).digest();
+    const squares = [...noise].map((byte) => 0x3300 + (byte % 88));
     const names = ['🥩 👨‍🍳', `O'Neil "Jr" \\ {a,b}`, '<b>bold</b>', '=1+1', 'NULL'];
     names.push(String.fromCodePoint(...squares), 'ﷺ'.repeat(200));
     const created = await add('sectors', ...names);

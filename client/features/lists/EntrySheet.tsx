@@ -1,3 +1,4 @@
+import { pickable } from '@retail-loss/domain/entryChoices';
 import { nearMatchOf } from '@retail-loss/domain/entryNames';
 import type { Entry } from '@retail-loss/domain/schemas/entry';
 import type { ReactElement } from 'react';
@@ -21,11 +22,19 @@ interface EntrySheetProps extends ListContent {
   entry?: Entry;
   /** Turns to the entry that a typed name points to. */
   onOpen: (entry: Entry) => void;
+  /** Renaming an entry to another's name usually means that they are one. */
+  onMerge: (source: Entry, target: Entry) => void;
   onClose: () => void;
 }
 
 /** The one form for adding and editing an entry of any list. */
-export function EntrySheet({ entry, onOpen, onClose, ...content }: EntrySheetProps): ReactElement {
+export function EntrySheet({
+  entry,
+  onOpen,
+  onMerge,
+  onClose,
+  ...content
+}: EntrySheetProps): ReactElement {
   const { list, entries, sectors } = content;
   const { t } = useTranslation();
   const { form, base, others, twin, reapply, error, saving, submit } = useEntryForm(
@@ -39,6 +48,11 @@ export function EntrySheet({ entry, onOpen, onClose, ...content }: EntrySheetPro
   const elsewhere = ({ id }: Entry): boolean => !base || entries.survivor(id)?.id !== base.id;
   const pointed = twin ?? (name !== base?.name && nearMatchOf(name, others.filter(elsewhere)));
   const current = base && entries.byId.get(base.id);
+  const target = pointed ? pickable(entries, pointed.id) : undefined;
+  const pointer =
+    current && !current.mergedInto && target && target !== current
+      ? { actionLabel: t('lists.tools.merge'), onChoose: () => onMerge(current, target) }
+      : { actionLabel: t('lists.form.open'), onChoose: onOpen };
 
   const footer = (
     <>
@@ -64,14 +78,7 @@ export function EntrySheet({ entry, onOpen, onClose, ...content }: EntrySheetPro
         onSubmitEditing={submit}
       />
       {pointed && (
-        <TwinNotice
-          list={list}
-          entries={entries}
-          twin={pointed}
-          near={!twin}
-          actionLabel={t('lists.form.open')}
-          onChoose={onOpen}
-        />
+        <TwinNotice list={list} entries={entries} twin={pointed} near={!twin} {...pointer} />
       )}
       <Controller
         control={control}

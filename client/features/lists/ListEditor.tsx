@@ -2,17 +2,17 @@ import type { Entry } from '@retail-loss/domain/schemas/entry';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/scales';
+import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
+import { useIsExpired } from '@/features/billing/useIsExpired';
 import { useOnline } from '@/store/sync';
 import { ArchiveSheet } from './ArchiveSheet';
 import { EditButton } from './EditButton';
+import { EmptyList } from './EmptyList';
 import { EntryCard, type CardAction } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
 import { ListBrowser } from './ListBrowser';
@@ -26,20 +26,28 @@ import { useReversals } from './useReversals';
 type Task =
   | { kind: 'edit'; entry?: Entry }
   | { kind: 'archive'; id: string }
-  | { kind: 'paste' | 'merge' | 'reorder' };
+  | { kind: 'merge'; chosen: Entry[]; into?: string }
+  | { kind: 'paste' | 'reorder' };
 
 export function ListEditor(content: ListContent): ReactElement {
   const { list, entries } = content;
   const { t } = useTranslation();
   const online = useOnline();
-  const editable = online;
+  const expired = useIsExpired();
+  const disabled = !online || expired;
   const reversals = useReversals(list);
   const [task, setTask] = useState<Task | null>(null);
-  /** The ids ticked for a merge, or null while not ticking. */
+  // The ids ticked for a merge, or null while not ticking.
   const [ticked, setTicked] = useState<string[] | null>(null);
   const close = (): void => setTask(null);
-  const edit = (entry?: Entry): void => setTask({ kind: 'edit', entry });
-  const suggest = (): void => router.push(`/setup/starter?list=${list}`);
+  const edit = (entry: Entry): void => setTask({ kind: 'edit', entry });
+  const tools = {
+    add: () => setTask({ kind: 'edit' }),
+    paste: () => setTask({ kind: 'paste' }),
+    starter: () => router.push(`/setup/starter?list=${list}`),
+    merge: () => setTicked([]),
+    reorder: () => setTask({ kind: 'reorder' }),
+  };
 
   if (task?.kind === 'reorder') return <ReorderScreen {...content} onClose={close} />;
 
@@ -51,7 +59,7 @@ export function ListEditor(content: ListContent): ReactElement {
       merged: ['corner-up-left', 'lists.unmergeNamed', () => reversals.unmerge([id])],
     } as const;
     const [icon, label, onPress] = actions[viewOf(entry)];
-    return { icon, label: t(label, { name }), onPress, disabled: !editable };
+    return { icon, label: t(label, { name }), onPress, disabled };
   };
   const toggle = ({ id }: Entry): void =>
     setTicked((ids) => ids && (ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id]));
@@ -62,20 +70,18 @@ export function ListEditor(content: ListContent): ReactElement {
       <EntryCard {...content} entry={entry} action={actionOf(entry)} onPress={edit} />
     );
 
-  const merging = ticked ? entries.unmerged.filter(({ id }) => ticked.includes(id)) : [];
+  const chosen = ticked ? entries.unmerged.filter(({ id }) => ticked.includes(id)) : [];
   const archiving = task?.kind === 'archive' && entries.byId.get(task.id);
-  const addLabel = t(`lists.${list}.add`);
   const empty = entries.all.length === 0;
-
   const frame = ticked
     ? {
         title: t('lists.tools.merge'),
         onBack: () => setTicked(null),
         footer: (
           <EditButton
-            label={t('lists.merge.proceed', { count: merging.length })}
-            disabled={merging.length < 2}
-            onPress={() => setTask({ kind: 'merge' })}
+            label={t('lists.merge.proceed', { count: chosen.length })}
+            disabled={chosen.length < 2}
+            onPress={() => setTask({ kind: 'merge', chosen })}
           />
         ),
       }
@@ -86,58 +92,39 @@ export function ListEditor(content: ListContent): ReactElement {
             filled
             icon="plus"
             tone="accent"
-            label={addLabel}
-            disabled={!editable}
-            onPress={edit}
+            label={t(`lists.${list}.add`)}
+            disabled={disabled}
+            onPress={tools.add}
           />
         ),
-        footer: !empty && (
-          <ListTools
-            entries={entries}
-            disabled={!editable}
-            onUse={{
-              paste: () => setTask({ kind: 'paste' }),
-              starter: suggest,
-              merge: () => setTicked([]),
-              reorder: () => setTask({ kind: 'reorder' }),
-            }}
-          />
-        ),
+        footer: !empty && <ListTools entries={entries} disabled={disabled} onUse={tools} />,
       };
 
   return (
     <Screen scroll={empty} {...frame}>
-      {!online && (
-        <Column style={!empty && styles.notice}>
-          <Notice tone="warning" icon="wifi-off" text={t('lists.needsConnection')} />
-        </Column>
+      {disabled && (
+        <View style={!empty && styles.notice}>
+          {expired ? (
+            <ExpiredNotice />
+          ) : (
+            <Notice tone="warning" icon="wifi-off" text={t('lists.needsConnection')} />
+          )}
+        </View>
       )}
       {empty ? (
-        <EmptyState
-          icon="layers"
-          title={t(`lists.${list}.emptyTitle`)}
-          text={t(`lists.${list}.emptyText`)}
-        >
-          <Column gap="sm">
-            <Button label={t('lists.starter.offer')} disabled={!editable} onPress={suggest} />
-            <Button variant="secondary" label={addLabel} disabled={!editable} onPress={edit} />
-            <Button
-              variant="plain"
-              label={t('lists.tools.paste')}
-              disabled={!editable}
-              onPress={() => setTask({ kind: 'paste' })}
-            />
-          </Column>
-        </EmptyState>
+        <EmptyList list={list} disabled={disabled} onUse={tools} />
       ) : (
         <ListBrowser list={list} entries={entries} ticking={ticked !== null} card={card} />
       )}
       {task?.kind === 'edit' && (
         <EntrySheet
+          key={task.entry?.id ?? 'new'}
           {...content}
-          key={task.entry?.id}
           entry={task.entry}
           onOpen={edit}
+          onMerge={(source, target) =>
+            setTask({ kind: 'merge', chosen: [target, source], into: target.id })
+          }
           onClose={close}
         />
       )}
@@ -148,7 +135,8 @@ export function ListEditor(content: ListContent): ReactElement {
       {task?.kind === 'merge' && (
         <MergeSheet
           {...content}
-          chosen={merging}
+          chosen={task.chosen}
+          into={task.into}
           onMerged={() => setTicked(null)}
           onUndo={reversals.unmerge}
           onClose={close}

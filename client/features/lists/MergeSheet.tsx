@@ -19,6 +19,8 @@ import { useListEdit } from './useListEdit';
 
 interface MergeSheetProps extends ListContent {
   chosen: Entry[];
+  /** The name to propose. By default the most used. */
+  into?: string;
   onMerged: () => void;
   onUndo: (ids: string[]) => void;
   onClose: () => void;
@@ -31,17 +33,16 @@ export function MergeSheet({
   onMerged,
   onUndo,
   onClose,
-  ...props
+  chosen,
+  into,
 }: MergeSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const merge = useListEdit(list, (api, request: Merge) => api.merge(request));
-  // The merge reaches the list just before the sheet closes, and must not empty it.
-  const [chosen] = useState(props.chosen);
   const lossesOf = ({ id }: Entry): number => usageOf?.(id).losses ?? 0;
   // Active entries merged into an archived one would all leave the pickers.
   const names = chosen.some(isActive) ? chosen.filter(isActive) : chosen;
-  const [targetId, setTargetId] = useState<string>();
+  const [targetId, setTargetId] = useState(into);
   const target =
     names.find(({ id }) => id === targetId) ??
     names.reduce((most, entry) => (lossesOf(entry) > lossesOf(most) ? entry : most));
@@ -58,6 +59,7 @@ export function MergeSheet({
     return t(goal?.active ? 'lists.merge.goal' : 'lists.merge.goalOff', { value });
   };
 
+  // The merge reaches the list just before the sheet closes, and must not count twice then.
   const unmerged = chosen.filter(({ id }) => !entries.byId.get(id)?.mergedInto);
   const total = usageOf && sumUsage(unmerged.map(({ id }) => usageOf(id)));
   const submit = (): void =>

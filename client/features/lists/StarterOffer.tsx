@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { useIsExpired } from '@/features/billing/useIsExpired';
 import { useLanguage } from '@/locales/useLanguage';
 import { useCan, useCompany } from '@/store/workspace';
 import { useEntries } from './useEntries';
@@ -19,11 +20,12 @@ export function StarterOffer(): ReactElement | null {
   const language = useLanguage();
   const { businessType } = useCompany();
   const canEdit = useCan('editSetup');
+  const expired = useIsExpired();
   const categories = useEntries('categories').data;
   const sectors = useEntries('sectors').data;
   const reasons = useEntries('reasons').data;
   // Every company has reasons, so a device without any has yet to pull its lists.
-  if (!canEdit || !reasons?.all.length || !categories || !sectors) return null;
+  if (!canEdit || expired || !reasons?.all.length || !categories || !sectors) return null;
   if (categories.all.length > 0 && sectors.all.length > 0) return null;
 
   const examples = STARTER_SETS[businessType].sectors

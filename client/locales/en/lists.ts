@@ -157,7 +157,6 @@ export const lists = {
     items_one: '1 item follows.',
     items_other: '{{count, number}} items follow.',
     undoable: 'No loss is changed. You can undo this at any time, under Merged.',
-    undo: 'Undo merge',
   },
   reorder: {
     hint: 'Drag by the handle or use the arrows. Chips and pickers follow this order.',

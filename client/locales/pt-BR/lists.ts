@@ -159,7 +159,6 @@ export const lists: Messages['lists'] = {
     items_one: '1 item vai junto.',
     items_other: '{{count, number}} itens vão junto.',
     undoable: 'Nenhuma perda é alterada. Você pode desfazer quando quiser, em Uniões.',
-    undo: 'Desfazer união',
   },
   reorder: {
     hint: 'Arraste pela alça ou use as setas. As opções aparecem nesta ordem ao registrar.',
