@@ -1,0 +1,4 @@
+import { openSettings } from 'expo-linking';
+import type { CameraExtras } from './cameraExtras.types';
+
+export const cameraExtras: CameraExtras = { openSettings };

@@ -1,0 +1,5 @@
+/** Metro serves the file and gives its address. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
