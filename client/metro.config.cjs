@@ -2,6 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push('sql');
+config.resolver.assetExts.push('wasm');
 
 // Paper would bundle a megabyte of Material icons that the app never shows.
 const PAPER_ICONS = /^(@expo|react-native)[/-]vector-icons\/MaterialCommunityIcons$/;

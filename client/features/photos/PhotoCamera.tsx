@@ -26,7 +26,6 @@ export default function PhotoCamera({ onPhoto, onClose }: PhotoCameraProps): Rea
   const shutter = useRef<Shutter>(null);
   const [camera, setCamera] = useState<'starting' | 'ready' | CameraFailure>('starting');
   const capture = useMutation({
-    networkMode: 'always',
     mutationFn: async (source: () => Promise<Uint8Array | null> | undefined) => source(),
   });
   // A callback given here is dropped once the camera has been closed.

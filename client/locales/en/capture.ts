@@ -25,6 +25,7 @@ export const capture = {
     remove: 'Remove photo',
     waiting: 'Not sent yet',
     failed: 'Upload failed',
+    retry: 'Retry upload',
   },
   scan: {
     title: 'Scan barcode',
