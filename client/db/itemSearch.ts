@@ -145,3 +145,27 @@ export async function findItemByCode(db: Db, code: string): Promise<Item | null>
   const [item] = await collect(db, [exactCode(code)], sql`not items.archived`, 1);
   return item ?? null;
 }
+
+/** The first active item that has one of these SKUs, tried in order. */
+export async function findItemBySku(db: Db, skus: readonly string[]): Promise<Item | null> {
+  const source = {
+    from: sql`json_each(${JSON.stringify(skus.map(skuKey))}) as wanted cross join ${CODED}`,
+    where: sql`code = wanted.value and kind = 'sku'`,
+    order: sql`wanted.key`,
+  };
+  const [item] = await collect(db, [source], sql`not items.archived`, 1);
+  return item ?? null;
+}
+
+/** Every item that a search fits, archived or not, in no order. */
+export async function matchingItemIds(db: Db, text: string): Promise<string[]> {
+  const find = async (sources: Source[]): Promise<string[]> => {
+    const parts = sources.map(({ from, where }) => sql`select items.id from ${from} where ${where}`);
+    return (await db.values<[string]>(sql.join(parts, sql` union `))).flat();
+  };
+  const words = searchWords(text);
+  const byName = words.length > 0 ? [anyName([words])] : [];
+  const found = await find([exactCode(text), ...byName, ...codeStart(text)]);
+  const readings = found.length > 0 ? [] : await mendedReadings(db, words);
+  return readings.length > 0 ? find([anyName(readings)]) : found;
+}

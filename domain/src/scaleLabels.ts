@@ -13,10 +13,11 @@ import type { Item } from './schemas/item';
 
 export type ScaleLabel = { itemCode: string } & ({ kilograms: string } | { price: string });
 
+export const SCALE_LABEL_LENGTH = 13;
 const LONGEST_PADDED_SKU = 20;
 
 export function isScaleLabel(code: string): boolean {
-  return /^2\d{12}$/.test(code) && hasValidCheckDigit(code);
+  return code.length === SCALE_LABEL_LENGTH && /^2\d+$/.test(code) && hasValidCheckDigit(code);
 }
 
 /** What a label says under one layout, or null when the layout's fixed digits aren't there. */

@@ -32,7 +32,14 @@ export const losses = sqliteTable(
     /** False for a deleted loss, and for one that the server refused and never held. */
     counted: integer('counted', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('losses_by_time').on(table.occurredAt)],
+  (table) => [
+    index('losses_by_time').on(table.occurredAt),
+    // The list's search and filters, whose matches may lie years back.
+    index('losses_by_item').on(table.itemId, table.occurredAt),
+    index('losses_by_author').on(table.createdBy, table.occurredAt),
+    index('losses_by_sector').on(table.sectorId, table.occurredAt),
+    index('losses_by_reason').on(table.reasonId, table.occurredAt),
+  ],
 );
 
 /** The latest unsent version of each loss, in the order of its first change. */

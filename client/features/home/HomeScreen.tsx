@@ -1,19 +1,44 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { StyleSheet, View } from 'react-native';
+import { Column, useIsWide } from '@/components/Layout';
 import { TabScreen } from '@/components/Screen';
-import { useCompany } from '@/store/workspace';
+import { space } from '@/constants/scales';
+import { SubscriptionBanner } from '@/features/billing/SubscriptionBanner';
+import { SyncBanners } from '@/features/sync/SyncBanners';
+import { SyncChip } from '@/features/sync/SyncChip';
+import { useCan, useCompany } from '@/store/workspace';
+import { FirstSteps } from './FirstSteps';
+import { RecentLosses } from './RecentLosses';
+import { RecordButton } from './RecordButton';
+import { TodayCard } from './TodayCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
+  const setsUp = useCan('editSetup');
   return (
-    <TabScreen title={t('common.tabs.home')} subtitle={useCompany().name}>
-      <Button
-        icon="plus"
-        label={t('common.recordLoss')}
-        onPress={() => router.push('/losses/new')}
-      />
+    <TabScreen title={t('common.tabs.home')} subtitle={useCompany().name} action={<SyncChip />}>
+      <View style={wide ? styles.beside : styles.stacked}>
+        {/* Banners come below the button, so that one that appears never moves it. */}
+        <Column gap="md" style={wide && styles.actions}>
+          <RecordButton />
+          <SubscriptionBanner />
+          <SyncBanners />
+          {setsUp && <FirstSteps />}
+          <TodayCard />
+        </Column>
+        <Column style={wide && styles.recent}>
+          <RecentLosses />
+        </Column>
+      </View>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { gap: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  actions: { flex: 2 },
+  recent: { flex: 3 },
+});

@@ -25,7 +25,6 @@ export const capture = {
     remove: 'Remove photo',
     waiting: 'Not sent yet',
     failed: 'Upload failed',
-    retry: 'Retry upload',
   },
   scan: {
     title: 'Scan barcode',

@@ -27,7 +27,6 @@ export const capture: Messages['capture'] = {
     remove: 'Remover foto',
     waiting: 'Não enviada',
     failed: 'Falha no envio',
-    retry: 'Reenviar',
   },
   scan: {
     title: 'Ler código de barras',

@@ -1,3 +1,14 @@
 import type { Messages } from '../en';
 
-export const home: Messages['home'] = {};
+export const home: Messages['home'] = {
+  recordHint: 'Funciona com ou sem conexão',
+  today: { company: 'Perdas de hoje', own: 'As suas de hoje' },
+  recent: 'Perdas recentes',
+  seeAll: 'Ver todas',
+  steps: {
+    title: 'Primeiros passos',
+    lists: { title: 'Escolha suas listas', text: 'Setores e categorias prontos' },
+    items: { title: 'Cadastre seus itens', text: 'Comece pelos que mais se perdem' },
+    import: { title: 'Importe uma planilha', text: 'O catálogo inteiro, de CSV ou Excel' },
+  },
+};

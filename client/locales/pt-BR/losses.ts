@@ -1,3 +1,51 @@
 import type { Messages } from '../en';
 
-export const losses: Messages['losses'] = {};
+export const losses: Messages['losses'] = {
+  title: 'Perdas',
+  search: 'Buscar perdas por item',
+  sku: 'SKU',
+  unknownItem: 'Item desconhecido',
+  fileName: 'perdas',
+  exportLater: 'As perdas antigas ainda estão chegando. Exporte depois de sincronizar.',
+  photos_one: '{{count}} foto',
+  photos_other: '{{count}} fotos',
+  status: { synced: 'Sincronizada', pending: 'Pendente', error: 'Erro no envio' },
+  filters: {
+    all: { sector: 'Todos os setores', reason: 'Todos os motivos', operator: 'Todos' },
+    find: 'Buscar pelo nome',
+    findMore: 'Use a busca para ver os demais.',
+    clear: 'Limpar filtros',
+  },
+  empty: {
+    company: { title: 'Nada registrado ainda', text: 'As perdas da sua equipe aparecem aqui.' },
+    own: { title: 'Nada nas últimas 24 horas', text: 'As perdas que você registra aparecem aqui.' },
+    syncing: { title: 'Buscando perdas antigas', text: 'Elas aparecem aqui conforme chegam.' },
+    filtered: { title: 'Nenhuma perda encontrada', text: 'Tente outra busca ou menos filtros.' },
+  },
+  detail: {
+    title: 'Perda',
+    recordedBy: 'Registrada por',
+    recordedAt: 'Registrada em',
+    changedAt: 'Última alteração',
+    again: 'Registrar de novo',
+    deleteTitle: 'Excluir esta perda?',
+    deleteText: 'Ela sai de todos os totais e relatórios.',
+    deleteConfirm: 'Excluir perda',
+    deleted: 'Perda excluída',
+    isDeleted: 'Esta perda foi excluída e não entra em nenhum total.',
+    missing: {
+      title: 'Perda não encontrada',
+      text: 'Talvez ainda não tenha chegado a este aparelho. Operadores veem só as próprias perdas das últimas 24 horas.',
+    },
+  },
+  history: {
+    title: 'Histórico',
+    recorded: 'Registrada por {{name}}',
+    edited: 'Editada por {{name}}',
+    deleted: 'Excluída por {{name}}',
+    restored: 'Restaurada por {{name}}',
+    overruled: 'Superada por outra alteração',
+    offline: 'O histórico precisa de conexão.',
+    unsent: 'O histórico começa quando o servidor receber esta perda.',
+  },
+};

@@ -1,0 +1,1 @@
+export { LossDetailScreen as default } from '@/features/losses/LossDetailScreen';

@@ -1,0 +1,1 @@
+export { LossListScreen as default } from '@/features/losses/LossListScreen';

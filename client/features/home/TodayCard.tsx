@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconWell } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
+import { useFormat } from '@/components/useFormat';
+import { useTodayTotal } from '@/features/losses/useTodayTotal';
+import { useCan } from '@/store/workspace';
+
+export function TodayCard(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t(useCan('seeAllLosses') ? 'home.today.company' : 'home.today.own');
+  const { data: total, error } = useTodayTotal();
+  if (error) return <ErrorNotice error={error} />;
+  return (
+    <Card role="group" aria-label={title}>
+      <Row gap="lg">
+        <IconWell name="calendar" />
+        <Row grow wrap style={styles.figures}>
+          <Column gap="xxs">
+            <AppText variant="heading">{title}</AppText>
+            <AppText variant="meta" tone="secondary">
+              {total ? t('common.losses', { count: total.count }) : t('common.loading')}
+            </AppText>
+          </Column>
+          {total && <AppText variant="figure">{format.money(total.value)}</AppText>}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { justifyContent: 'space-between' } });

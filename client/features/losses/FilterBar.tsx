@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SearchField } from '@/components/SearchField';
+import { space } from '@/constants/scales';
+import { listMembers } from '@/db/members';
+import { useEntries } from '@/features/lists/useEntries';
+import { RangeSheet } from '@/features/reports/RangeSheet';
+import { useRangeLabel } from '@/features/reports/useRangeLabel';
+import { useMemberNames } from '@/features/team/useMemberNames';
+import { useLocalQuery } from '@/store/localQuery';
+import { useCan } from '@/store/workspace';
+import { FilterChip, FilterChoice } from './FilterChoice';
+import type { LossFilters } from './lossFilters';
+
+interface FilterProps {
+  filters: LossFilters;
+  onChange: (change: Partial<LossFilters>) => void;
+}
+
+function DateFilter({ filters: { dates }, onChange }: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const label = useRangeLabel(dates);
+  return (
+    <>
+      <FilterChip
+        name={t('common.fields.date')}
+        chosen={dates ? label : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <RangeSheet
+          value={dates}
+          onChange={(chosen) => onChange({ dates: chosen })}
+          onClear={() => onChange({ dates: null })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Offers archived entries too, since past losses keep them. */
+function EntryFilter({
+  filter,
+  filters,
+  onChange,
+}: FilterProps & { filter: 'sector' | 'reason' }): ReactElement {
+  const entries = useEntries(`${filter}s`).data;
+  const chosen = filters[filter];
+  return (
+    <FilterChoice
+      filter={filter}
+      options={entries?.unmerged ?? []}
+      value={chosen && (entries?.survivor(chosen)?.id ?? chosen)}
+      onChange={(id) => onChange({ [filter]: id })}
+    />
+  );
+}
+
+function OperatorFilter({ filters, onChange }: FilterProps): ReactElement {
+  const memberName = useMemberNames();
+  const members = useLocalQuery(['lossAuthors'], ['members'], listMembers).data ?? [];
+  const userIds = new Set(members.flatMap(({ userId }) => userId ?? []));
+  return (
+    <FilterChoice
+      filter="operator"
+      options={[...userIds].map((id) => ({ id, name: memberName(id) }))}
+      value={filters.operator}
+      onChange={(operator) => onChange({ operator })}
+    />
+  );
+}
+
+export function FilterBar(props: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const seesOthers = useCan('seeAllLosses');
+  return (
+    <View>
+      <View style={styles.search}>
+        <SearchField
+          label={t('losses.search')}
+          value={props.filters.search}
+          onChangeText={(search) => props.onChange({ search })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <DateFilter {...props} />
+        <EntryFilter filter="sector" {...props} />
+        <EntryFilter filter="reason" {...props} />
+        {seesOthers && <OperatorFilter {...props} />}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md },
+  chips: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.sm },
+});

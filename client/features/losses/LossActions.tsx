@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { Row } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
+import { goBack } from '@/components/Screen';
+import { showToast } from '@/components/toast';
+import { deleteLosses } from '@/db/losses';
+import { useWorkspace } from '@/store/workspace';
+
+export function LossActions({ id, mayDelete }: { id: string; mayDelete: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const deletion = useMutation({
+    mutationFn: () => deleteLosses(workspace, [id]),
+    onSuccess() {
+      showToast({ text: t('losses.detail.deleted') });
+      goBack();
+    },
+  });
+
+  async function askToDelete(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('losses.detail.deleteTitle'),
+      text: t('losses.detail.deleteText'),
+      confirmLabel: t('losses.detail.deleteConfirm'),
+      destructive: true,
+    });
+    if (confirmed) deletion.mutate();
+  }
+
+  return (
+    <>
+      <ErrorNotice error={deletion.error} />
+      <Row wrap>
+        {mayDelete && (
+          <Button
+            variant="danger"
+            label={t('common.delete')}
+            busy={deletion.isPending}
+            onPress={() => void askToDelete()}
+          />
+        )}
+        <Button
+          icon="repeat"
+          label={t('losses.detail.again')}
+          onPress={() => router.push(`/losses/new?again=${id}`)}
+          style={styles.main}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flexGrow: 1 } });

@@ -1,0 +1,29 @@
+import type { Entry } from '@retail-loss/domain/schemas/entry';
+import type { Loss } from '@retail-loss/domain/schemas/loss';
+import { useCallback } from 'react';
+import { useEntries } from '@/features/lists/useEntries';
+import { useMemberNames } from '@/features/team/useMemberNames';
+
+export interface LossNames {
+  category: Entry | undefined;
+  reason: Entry | undefined;
+  sector: Entry | undefined;
+  operator: string;
+}
+
+/** What a loss's ids are called today, with merges followed. */
+export function useLossNames(): (loss: Loss) => LossNames {
+  const categories = useEntries('categories').data;
+  const reasons = useEntries('reasons').data;
+  const sectors = useEntries('sectors').data;
+  const memberName = useMemberNames();
+  return useCallback(
+    (loss) => ({
+      category: categories?.survivor(loss.categoryId),
+      reason: reasons?.survivor(loss.reasonId),
+      sector: sectors?.survivor(loss.sectorId),
+      operator: memberName(loss.createdBy),
+    }),
+    [categories, reasons, sectors, memberName],
+  );
+}

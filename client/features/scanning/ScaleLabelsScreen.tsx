@@ -1,0 +1,122 @@
+import { withoutSymbology } from '@retail-loss/domain/barcodes';
+import { isScaleLabel, SCALE_LABEL_LENGTH } from '@retail-loss/domain/scaleLabels';
+import { SCALE_LAYOUTS, type ScaleLayout } from '@retail-loss/domain/schemas/company';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/FieldFrame';
+import { Column, Row } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
+import { goBack, Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/toast';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSetupEdit } from '@/store/setupEdit';
+import { useOnline } from '@/store/sync';
+import { useCompany } from '@/store/workspace';
+import { LayoutOption, type LayoutOptionProps } from './LayoutOption';
+import { ScanButton } from './ScanButton';
+import { useLabelReading } from './useLabelReading';
+import { useTypingScanner } from './useTypingScanner';
+
+interface TriedLayoutProps extends Pick<LayoutOptionProps, 'chosen' | 'onChoose'> {
+  layout: ScaleLayout;
+  code: string;
+}
+
+function TriedLayout({ layout, code, ...choice }: TriedLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const reading = useLabelReading(code, layout);
+  return (
+    <LayoutOption
+      title={t(`capture.scale.names.${layout}`)}
+      description={layout}
+      reading={isScaleLabel(code) ? reading : undefined}
+      {...choice}
+    />
+  );
+}
+
+export function ScaleLabelsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const online = useOnline();
+  const [code, setCode] = useState('');
+  const [scanned, setScanned] = useState(false);
+  const [chosen, setChosen] = useState(company.scaleLabel);
+  const changed = chosen !== company.scaleLabel;
+  const leave = useDiscardGuard(changed, goBack);
+  const save = useSetupEdit((api) => api.patch(`/companies/${company.id}`, { scaleLabel: chosen }));
+
+  const enter = (text: string, byScanner: boolean): void => {
+    setCode(withoutSymbology(text));
+    setScanned(byScanner);
+  };
+  useTypingScanner((scan) => enter(scan, true));
+  const wrong = (scanned || code.length >= SCALE_LABEL_LENGTH) && !isScaleLabel(code);
+
+  const onSuccess = (): void => showToast({ text: t('capture.scale.saved') });
+  const footer = (
+    <>
+      <ErrorNotice error={save.error} />
+      <Button
+        label={t(online ? 'common.save' : 'common.needsConnection')}
+        busy={save.isPending}
+        disabled={!online || !changed}
+        onPress={() => save.mutate(undefined, { onSuccess })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('setup.pages.scale-labels.title')}
+      surface="card"
+      onBack={leave}
+      footer={footer}
+    >
+      <AppText variant="small" tone="secondary">
+        {t('capture.scale.lead')}
+      </AppText>
+      <FieldFrame label={t('capture.scale.label')}>
+        <Row style={styles.entry}>
+          <Column grow>
+            <TextField
+              hideLabel
+              label={t('capture.scale.label')}
+              placeholder={t('capture.scale.placeholder')}
+              inputMode="numeric"
+              value={code}
+              onChangeText={(text) => enter(text, false)}
+              error={wrong ? t('capture.scale.notALabel') : undefined}
+            />
+          </Column>
+          <ScanButton onScan={(scan) => enter(scan, true)} />
+        </Row>
+      </FieldFrame>
+      <FieldFrame label={t('capture.scale.layouts')} hint={t('capture.scale.legend')}>
+        <Column gap="sm" role="radiogroup" aria-label={t('capture.scale.layouts')}>
+          {SCALE_LAYOUTS.map((layout) => (
+            <TriedLayout
+              key={layout}
+              layout={layout}
+              code={code}
+              chosen={chosen === layout}
+              onChoose={() => setChosen(layout)}
+            />
+          ))}
+          <LayoutOption
+            title={t('capture.scale.none')}
+            description={t('capture.scale.noneText')}
+            chosen={chosen === null}
+            onChoose={() => setChosen(null)}
+          />
+        </Column>
+      </FieldFrame>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ entry: { alignItems: 'flex-start' } });

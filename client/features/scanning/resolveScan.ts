@@ -1,0 +1,45 @@
+import { readGs1, withoutSymbology } from '@retail-loss/domain/barcodes';
+import {
+  quantityFromWeight,
+  quantityOnLabel,
+  readScaleLabel,
+  skusForItemCode,
+} from '@retail-loss/domain/scaleLabels';
+import type { ScaleLayout } from '@retail-loss/domain/schemas/company';
+import type { Item } from '@retail-loss/domain/schemas/item';
+import { findItemByCode, findItemBySku } from '@/db/itemSearch';
+import type { Db } from '@/db/localDb';
+
+export type ScanResult =
+  /** The quantity is null unless the label carries it. */
+  | { item: Item; quantity: string | null }
+  /** What a new item needs, so that the same scan finds it. */
+  | { item: null; prefill: { barcode?: string; sku?: string } };
+
+export async function resolveScan(
+  db: Db,
+  scan: string,
+  scaleLayout: ScaleLayout | null,
+): Promise<ScanResult> {
+  const code = withoutSymbology(scan);
+  // This comes first, since some ordinary barcodes start with 2.
+  const exact = await findItemByCode(db, code);
+  if (exact) return { item: exact, quantity: null };
+
+  const gs1 = readGs1(code);
+  if (gs1) {
+    const item = await findItemByCode(db, gs1.gtin);
+    return item
+      ? { item, quantity: quantityFromWeight(gs1.kilograms, item) }
+      : { item, prefill: { barcode: gs1.gtin } };
+  }
+
+  const label = scaleLayout && readScaleLabel(code, scaleLayout);
+  if (label) {
+    const item = await findItemBySku(db, skusForItemCode(label.itemCode));
+    return item
+      ? { item, quantity: quantityOnLabel(label, item) }
+      : { item, prefill: { sku: label.itemCode } };
+  }
+  return { item: null, prefill: { barcode: code } };
+}

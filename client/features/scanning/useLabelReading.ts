@@ -1,0 +1,32 @@
+import {
+  quantityOnLabel,
+  readScaleLabel,
+  skusForItemCode,
+} from '@retail-loss/domain/scaleLabels';
+import type { ScaleLayout } from '@retail-loss/domain/schemas/company';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/components/useFormat';
+import { findItemBySku } from '@/db/itemSearch';
+import { useLocalQuery } from '@/store/localQuery';
+
+/** What a scale's label would mean under this layout, line by line. */
+export function useLabelReading(code: string, layout: ScaleLayout): string[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const label = readScaleLabel(code, layout);
+  const { data: item } = useLocalQuery(['labelItem', label?.itemCode], ['items'], async (db) =>
+    label ? findItemBySku(db, skusForItemCode(label.itemCode)) : null,
+  );
+  if (!label) return [t('capture.scale.noFit')];
+  if (item === undefined) return [];
+
+  const which = item
+    ? t('capture.scale.knownItem', { name: item.name, code: label.itemCode })
+    : t('capture.scale.unknownItem', { code: label.itemCode });
+  if ('kilograms' in label) return [which, format.quantity(label.kilograms, 'kg')];
+  const price = format.money(label.price);
+  if (!item) return [which, price];
+  if (!item.salePrice) return [which, price, t('capture.scale.needsSalePrice')];
+  const quantity = quantityOnLabel(label, item);
+  return [which, quantity ? `${price} = ${format.quantity(quantity, item.unit)}` : price];
+}
