@@ -28,7 +28,7 @@ export function useLossPages(filters: LossFilters): UseInfiniteQueryResult<LossR
   return useInfiniteQuery({
     ...useWhileInFront(),
     queryKey: [userId, companyId, 'lossPages', actor.role, timeZone, filters],
-    meta: { topics: ['losses', 'photos', 'items', 'sectors', 'reasons'] },
+    meta: { topics: ['losses', 'photos', 'items', 'entries'] },
     initialPageParam: undefined,
     getNextPageParam: ({ next }): ListCursor | undefined => next,
     queryFn: ({ pageParam: after, signal }) =>
