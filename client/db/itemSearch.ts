@@ -160,7 +160,9 @@ export async function findItemBySku(db: Db, skus: readonly string[]): Promise<It
 /** Every item that a search fits, archived or not, in no order. */
 export async function matchingItemIds(db: Db, text: string): Promise<string[]> {
   const find = async (sources: Source[]): Promise<string[]> => {
-    const parts = sources.map(({ from, where }) => sql`select items.id from ${from} where ${where}`);
+    const parts = sources.map(
+      ({ from, where }) => sql`select items.id from ${from} where ${where}`,
+    );
     return (await db.values<[string]>(sql.join(parts, sql` union `))).flat();
   };
   const words = searchWords(text);

@@ -74,6 +74,10 @@ CREATE TABLE `losses` (
 );
 --> statement-breakpoint
 CREATE INDEX `losses_by_time` ON `losses` (`occurred_at`);--> statement-breakpoint
+CREATE INDEX `losses_by_item` ON `losses` (`item_id`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `losses_by_author` ON `losses` (`created_by`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `losses_by_sector` ON `losses` (`sector_id`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `losses_by_reason` ON `losses` (`reason_id`,`occurred_at`);--> statement-breakpoint
 CREATE TABLE `photo_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

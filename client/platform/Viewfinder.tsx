@@ -2,13 +2,7 @@ import { storedPhotoSize } from '@retail-loss/domain/photoSize';
 import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { JPEG_QUALITY, type ViewfinderProps } from './Viewfinder.types';
 

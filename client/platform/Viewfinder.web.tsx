@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { toStoredJpeg } from './storedJpeg.web';
 import type { ViewfinderProps } from './Viewfinder.types';
 

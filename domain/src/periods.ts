@@ -48,6 +48,11 @@ export function dayKey(at: number, timeZone: string): string {
   return lightFormat(new TZDate(at, timeZone), 'yyyy-MM-dd');
 }
 
+/** "18:30" */
+export function clockTime(at: number, timeZone: string): string {
+  return lightFormat(new TZDate(at, timeZone), 'HH:mm');
+}
+
 /** "2026-01" */
 export function monthKey(at: number, timeZone: string): string {
   return dayKey(at, timeZone).slice(0, 7);

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/scales';
-import { listMembers } from '@/db/members';
 import { useEntries } from '@/features/lists/useEntries';
 import { RangeSheet } from '@/features/reports/RangeSheet';
 import { useRangeLabel } from '@/features/reports/useRangeLabel';
 import { useMemberNames } from '@/features/team/useMemberNames';
-import { useLocalQuery } from '@/store/localQuery';
+import { useMembers } from '@/features/team/useMembers';
 import { useCan } from '@/store/workspace';
 import { FilterChip, FilterChoice } from './FilterChoice';
 import type { LossFilters } from './lossFilters';
@@ -61,7 +60,7 @@ function EntryFilter({
 
 function OperatorFilter({ filters, onChange }: FilterProps): ReactElement {
   const memberName = useMemberNames();
-  const members = useLocalQuery(['lossAuthors'], ['members'], listMembers).data ?? [];
+  const members = useMembers().data ?? [];
   const userIds = new Set(members.flatMap(({ userId }) => userId ?? []));
   return (
     <FilterChoice

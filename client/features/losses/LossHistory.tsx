@@ -1,8 +1,4 @@
-import {
-  historySteps,
-  type HistoryStep,
-  type TrackedField,
-} from '@retail-loss/domain/lossHistory';
+import { historySteps, type HistoryStep, type TrackedField } from '@retail-loss/domain/lossHistory';
 import { indexById } from '@retail-loss/domain/merges';
 import type { Item } from '@retail-loss/domain/schemas/item';
 import type { Loss, LossVersion } from '@retail-loss/domain/schemas/loss';

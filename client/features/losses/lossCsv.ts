@@ -1,7 +1,7 @@
 import { csvLines, toCsv, type CsvCell } from '@retail-loss/domain/csv';
 import { trimZeros } from '@retail-loss/domain/formatting';
 import type { Language } from '@retail-loss/domain/languages';
-import { wallClock } from '@retail-loss/domain/periods';
+import { clockTime, dayKey } from '@retail-loss/domain/periods';
 import type { TFunction } from 'i18next';
 import type { LocalDb } from '@/db/localDb';
 import { listLosses, type ListedLoss } from '@/db/lossList';
@@ -10,6 +10,18 @@ import type { LossNames } from './useLossNames';
 
 /** Small enough that a Save never waits long for the database. */
 const ROWS_PER_READ = 1000;
+
+const FIELDS = [
+  'category',
+  'reason',
+  'sector',
+  'quantity',
+  'unit',
+  'unitCost',
+  'value',
+  'operator',
+  'note',
+] as const;
 
 interface Wording {
   t: TFunction;
@@ -27,23 +39,11 @@ function headerOf(t: TFunction): string[] {
   ];
 }
 
-const FIELDS = [
-  'category',
-  'reason',
-  'sector',
-  'quantity',
-  'unit',
-  'unitCost',
-  'value',
-  'operator',
-  'note',
-] as const;
-
 function cellsOf(loss: ListedLoss, names: LossNames, timeZone: string): CsvCell[] {
-  const { day, time } = wallClock(Date.parse(loss.occurredAt), timeZone);
+  const at = Date.parse(loss.occurredAt);
   return [
-    day,
-    time,
+    dayKey(at, timeZone),
+    clockTime(at, timeZone),
     loss.itemName,
     loss.sku,
     names.category?.name ?? null,

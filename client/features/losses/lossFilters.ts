@@ -1,7 +1,8 @@
 import { resolveRange, type RangeChoice } from '@retail-loss/domain/dateRanges';
 import type { Actor } from '@retail-loss/domain/lossAccess';
+import { idsCountedUnder, indexById } from '@retail-loss/domain/merges';
 import type { ListName } from '@retail-loss/domain/schemas/entry';
-import { readEntryList } from '@/db/entries';
+import { listEntries } from '@/db/entries';
 import { matchingItemIds } from '@/db/itemSearch';
 import type { Db } from '@/db/localDb';
 import type { LossScope } from '@/db/lossList';
@@ -39,7 +40,7 @@ export async function scopeOf(
   { actor, now, timeZone }: Viewer,
 ): Promise<LossScope> {
   const countedUnder = async (list: ListName, id: string | null): Promise<string[] | undefined> =>
-    id ? (await readEntryList(db, list)).countedUnder(id) : undefined;
+    id ? idsCountedUnder(id, indexById(await listEntries(db, list))) : undefined;
   return {
     actor,
     now,

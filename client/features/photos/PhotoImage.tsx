@@ -43,7 +43,10 @@ function FileImage({ photo, label, view }: PhotoImageProps & { photo: PhotoFile 
   );
 }
 
-function StoredImage({ photo, ...shown }: PhotoImageProps & { photo: { id: string } }): ReactElement {
+function StoredImage({
+  photo,
+  ...shown
+}: PhotoImageProps & { photo: { id: string } }): ReactElement {
   const { t } = useTranslation();
   const { engine } = useWorkspace();
   const online = useOnline();

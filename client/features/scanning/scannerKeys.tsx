@@ -62,7 +62,10 @@ function WatchedInput(props: ComponentProps<InputComponent>): ReactElement {
       value={shown ?? value}
       onChangeText={(typed) => {
         clearTimeout(burst.current?.pause);
-        const began = burst.current ?? { before: value, start: Math.min(caret.current, value.length) };
+        const began = burst.current ?? {
+          before: value,
+          start: Math.min(caret.current, value.length),
+        };
         burst.current = { ...began, typed, pause: setTimeout(settle, SCANNER_KEY_GAP) };
         setShown(typed);
       }}

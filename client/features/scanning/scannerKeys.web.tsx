@@ -66,7 +66,10 @@ export const listenForScanner: ListenForScanner = (onScan) => {
       return;
     }
     const afterPause = event.timeStamp - lastPassedAt > SCANNER_KEY_GAP;
-    if (held.length === 0 && !(afterPause && mayStartScan(character) && canReplayTo(event.target))) {
+    if (
+      held.length === 0 &&
+      !(afterPause && mayStartScan(character) && canReplayTo(event.target))
+    ) {
       lastPassedAt = event.timeStamp;
       return;
     }

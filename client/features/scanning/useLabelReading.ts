@@ -1,8 +1,4 @@
-import {
-  quantityOnLabel,
-  readScaleLabel,
-  skusForItemCode,
-} from '@retail-loss/domain/scaleLabels';
+import { quantityOnLabel, readScaleLabel, skusForItemCode } from '@retail-loss/domain/scaleLabels';
 import type { ScaleLayout } from '@retail-loss/domain/schemas/company';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/useFormat';

@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLanding } from '@/features/auth/useLanding';
+import { TypingScannerHost } from '@/features/scanning/scannerKeys';
 import { useSession } from '@/store/session';
 
 /** Everything that needs an open company. Leaving it drops its screens and their history. */
@@ -9,9 +10,11 @@ export function ShopLayout(): ReactElement {
   const workspace = useSession((session) => session.workspace);
   if (!workspace) return <Redirect href={landing} />;
   return (
-    <Stack
-      key={`${workspace.userId} ${workspace.companyId}`}
-      screenOptions={{ headerShown: false }}
-    />
+    <TypingScannerHost>
+      <Stack
+        key={`${workspace.userId} ${workspace.companyId}`}
+        screenOptions={{ headerShown: false }}
+      />
+    </TypingScannerHost>
   );
 }

@@ -4,8 +4,6 @@ export const home = {
   recent: 'Recent losses',
   seeAll: 'See all',
   steps: {
-    title: 'First steps',
-    lists: { title: 'Choose your lists', text: 'Ready-made sectors and categories' },
     items: { title: 'Add your items', text: 'Start with what you lose most' },
     import: { title: 'Import a spreadsheet', text: 'Your whole catalogue, from CSV or Excel' },
   },

@@ -6,8 +6,6 @@ export const home: Messages['home'] = {
   recent: 'Perdas recentes',
   seeAll: 'Ver todas',
   steps: {
-    title: 'Primeiros passos',
-    lists: { title: 'Escolha suas listas', text: 'Setores e categorias prontos' },
     items: { title: 'Cadastre seus itens', text: 'Comece pelos que mais se perdem' },
     import: { title: 'Importe uma planilha', text: 'O catálogo inteiro, de CSV ou Excel' },
   },
