@@ -17,6 +17,8 @@ function pathOf(name: string): string {
 export async function createFileSystem(name: string, module: unknown): Promise<SQLiteVFS> {
   waitForClosingTabs();
   const vfs = await whenFileIsFree(() => OPFSCoopSyncVFS.create(name, module));
+  // The default of 64 is too short for a name made of two ids.
+  vfs.mxPathname = 256;
   const access = vfs.jAccess.bind(vfs);
   const remove = vfs.jDelete.bind(vfs);
   const write = vfs.jWrite.bind(vfs);
