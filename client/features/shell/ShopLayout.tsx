@@ -1,5 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AlertListener } from '@/features/alerts/AlertListener';
 import { useLanding } from '@/features/auth/useLanding';
 import { TypingScannerHost } from '@/features/scanning/scannerKeys';
 import { useSession } from '@/store/session';
@@ -10,11 +11,9 @@ export function ShopLayout(): ReactElement {
   const workspace = useSession((session) => session.workspace);
   if (!workspace) return <Redirect href={landing} />;
   return (
-    <TypingScannerHost>
-      <Stack
-        key={`${workspace.userId} ${workspace.companyId}`}
-        screenOptions={{ headerShown: false }}
-      />
+    <TypingScannerHost key={`${workspace.userId} ${workspace.companyId}`}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <AlertListener />
     </TypingScannerHost>
   );
 }
