@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { compressAssets } from './compressAssets.js';
 import { announce, expo, ROOT, whenStale } from './steps.js';
 
 const INPUTS = ['client', 'domain', 'package-lock.json', 'scripts'];
@@ -11,5 +12,6 @@ export function buildWeb() {
     await buildDatabaseWorker();
     expo('export --platform web');
     await buildServiceWorker(join(ROOT, 'client/dist'));
+    await compressAssets(join(ROOT, 'client/dist'));
   });
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { Refusal } from '@retail-loss/domain/errors';
 import { SERVER_TIME_HEADER } from '@retail-loss/domain/schemas/sync';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -7,6 +8,7 @@ import { PUBLIC } from './api';
 import { sendError } from './errors';
 import { describeApi } from './openApi';
 import { ROUTES } from './routes';
+import { addSecurityHeaders } from './securityHeaders';
 import { checkWithZod, parseBodies } from './validation';
 import { serveWebApp } from './webApp';
 
@@ -28,6 +30,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   app.decorate('services', services);
   app.setErrorHandler(sendError);
+  await addSecurityHeaders(app);
   checkWithZod(app);
   await parseBodies(app);
 
@@ -41,6 +44,13 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
       api.addHook('onSend', (_request, reply, payload, done) => {
         stamp(reply);
         done(null, payload);
+      });
+      // A page of losses shrinks to a fifth even at the quickest level.
+      await api.register(compress, {
+        encodings: ['gzip'],
+        zlibOptions: { level: 1 },
+        threshold: 4096,
+        globalDecompression: false,
       });
       // A route and not a not-found handler, or the web app's wildcard would answer first.
       api.all('/*', { config: PUBLIC, schema: { hide: true } }, () => {

@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Expo names these files by their content, so they never change. */
-const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 const NAMES_A_FILE = /^[^?]*\.\w+(\?|$)/;
 
 /** Serves the built app, and its index.html for every address that is one of the app's screens. */
@@ -13,9 +13,11 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   await app.register(fastifyStatic, {
     root,
     cacheControl: false,
+    preCompressed: true,
     setHeaders(response, path) {
       const keep = FINGERPRINTED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
       response.setHeader('cache-control', keep);
+      response.setHeader('vary', 'accept-encoding');
     },
   });
   app.setNotFoundHandler((request, reply) => {
