@@ -2,7 +2,10 @@ import { addMember } from '../server/test/support/shop';
 import { button, expectAccessible, goOffline, shown, signInAs, tab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('the app opens with no network, on a screen that was never visited', async ({ page, shop }) => {
+test('the app opens with no network, on a screen that was never visited', async ({
+  page,
+  shop,
+}) => {
   await signInAs(page, shop.admin);
   await goOffline(page);
   await page.reload();
