@@ -41,6 +41,7 @@ export const ERRORS = {
   photo_unreadable: [415, 'A photo must be a complete JPEG, PNG or WebP image.'],
   import_unreadable: [415, 'This is not a CSV or XLSX file.'],
   import_empty: [422, 'The file has no rows.'],
+  import_malformed: [422, 'The file opens a quote that is never closed.'],
   import_no_name_column: [422, 'The file has no column with item names.'],
   import_unknown_column: [422, 'The file has no such column.'],
   import_decimal_unclear: [422, 'The file does not show whether "." or "," marks decimals.'],

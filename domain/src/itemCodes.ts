@@ -10,3 +10,9 @@ export function barcodeKey(barcode: string): string {
 export function skuKey(sku: string): string {
   return sku.trim().toUpperCase();
 }
+
+/** Keeps the first spelling of each barcode. */
+export function distinctBarcodes(barcodes: readonly string[]): string[] {
+  const keys = barcodes.map(barcodeKey);
+  return barcodes.filter((barcode, index) => keys.indexOf(barcodeKey(barcode)) === index);
+}

@@ -42,6 +42,7 @@ export const errors: Messages['errors'] = {
   photo_unreadable: 'A foto deve ser uma imagem JPEG, PNG ou WebP completa.',
   import_unreadable: 'Este arquivo não é CSV nem XLSX.',
   import_empty: 'O arquivo não tem linhas.',
+  import_malformed: 'O arquivo abre aspas que nunca são fechadas.',
   import_no_name_column: 'O arquivo não tem uma coluna com o nome dos itens.',
   import_unknown_column: 'O arquivo não tem essa coluna.',
   import_decimal_unclear: 'O arquivo não mostra se os decimais usam "." ou ",".',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
 import { id, money, name, problem, stored, text, unit } from './fields';
 
@@ -18,25 +19,34 @@ export const itemSchema = z.object({
 });
 export type Item = z.infer<typeof itemSchema>;
 
-const code = text.trim().max(LIMITS.codeLength, problem('code_long'));
+export const itemCode = text.trim().max(LIMITS.codeLength, problem('code_long'));
 
-const itemFields = z.object({
+export const itemFields = z.object({
   name,
   categoryId: id,
   unit,
   unitCost: money,
-  sku: code.nullable(),
+  sku: itemCode.nullable(),
   barcodes: z
-    .array(code.min(1, problem('required')))
+    .array(itemCode.min(1, problem('required')))
     .max(LIMITS.barcodesPerItem, problem('too_many_barcodes')),
   salePrice: money.nullable(),
 });
 
-/** With an `id` chosen by the caller, a retried request creates nothing twice. */
+/**
+ * With an `id` chosen by the caller, a retried request creates nothing twice. A null category
+ * means "Uncategorised", which is created in `language` if the company has none.
+ */
 export const newItemSchema = itemFields
   .partial({ sku: true, barcodes: true, salePrice: true })
-  .extend({ id: id.optional() });
+  .extend({ id: id.optional(), categoryId: id.nullable(), language: z.enum(LANGUAGES).optional() });
 export type NewItem = z.infer<typeof newItemSchema>;
 
 export const itemChangeSchema = itemFields.extend({ archived: z.boolean() }).partial();
 export type ItemChange = z.infer<typeof itemChangeSchema>;
+
+/** One change to many items: a move, archiving or restoring. */
+export const itemsChangeSchema = itemChangeSchema
+  .pick({ categoryId: true, archived: true })
+  .extend({ ids: z.array(id).min(1, problem('required')).max(LIMITS.rowsPerPage) });
+export type ItemsChange = z.infer<typeof itemsChangeSchema>;

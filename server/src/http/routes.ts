@@ -4,6 +4,7 @@ import { billingRoutes } from '../billing/routes';
 import { companyRoutes } from '../companies/routes';
 import { hintRoutes } from '../hints/routes';
 import { goalRoutes } from '../goals/routes';
+import { importRoutes } from '../import/routes';
 import { inviteRoutes } from '../invites/routes';
 import { itemRoutes } from '../items/routes';
 import { listRoutes } from '../lists/routes';
@@ -23,6 +24,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   goalRoutes,
   healthRoutes,
   hintRoutes,
+  importRoutes,
   inviteRoutes,
   itemRoutes,
   listRoutes,

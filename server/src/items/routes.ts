@@ -1,8 +1,10 @@
+import { languageFor } from '@retail-loss/domain/languages';
 import { idParams } from '@retail-loss/domain/schemas/fields';
-import { itemChangeSchema, itemSchema, newItemSchema } from '@retail-loss/domain/schemas/item';
+import { itemChangeSchema, itemSchema, itemsChangeSchema, newItemSchema } from '@retail-loss/domain/schemas/item';
+import * as z from 'zod';
 import type { Api } from '../http/api';
 import { writeTenant } from '../http/tenant';
-import { changeItem, createItem } from './queries';
+import { changeItem, changeItems, createItem } from './queries';
 
 export function itemRoutes(api: Api): void {
   const response = { 200: itemSchema };
@@ -10,7 +12,23 @@ export function itemRoutes(api: Api): void {
   api.post(
     '/items',
     { schema: { summary: 'Add an item', body: newItemSchema, response } },
-    (request) => writeTenant(request, 'editSetup', (tenant) => createItem(tenant, request.body)),
+    (request) => {
+      const { body, headers } = request;
+      const language = body.language ?? languageFor(headers['accept-language']);
+      return writeTenant(request, 'editSetup', (tenant) => createItem(tenant, { ...body, language }));
+    },
+  );
+
+  api.patch(
+    '/items',
+    {
+      schema: {
+        summary: 'Move, archive or restore many items',
+        body: itemsChangeSchema,
+        response: { 200: z.object({ changed: z.number() }) },
+      },
+    },
+    (request) => writeTenant(request, 'editSetup', (tenant) => changeItems(tenant, request.body)),
   );
 
   api.patch(

@@ -1,0 +1,128 @@
+import { Exact, moneyProblem, toMoney, type Unit } from '@retail-loss/domain/amounts';
+import { Refusal } from '@retail-loss/domain/errors';
+import type { ImportNoteCode } from '@retail-loss/domain/importNotes';
+import { LIMITS } from '@retail-loss/domain/limits';
+import type { ImportLayout, ImportOptions } from '@retail-loss/domain/schemas/itemImport';
+import { forEachInTurns } from '../items/slices';
+import { findMark, holdsNoAmount, readAmount, type AmountField, type Mark } from './amounts';
+import { isNothing, readFlag, textOf, type Cell } from './cells';
+import { areGrouped, readBarcodes, readSku } from './codes';
+import { describeLayout } from './layout';
+import { Notes, type Warn } from './notes';
+import { readTable, type Line } from './table';
+import { readUnit } from './units';
+
+/** What a row says about an item. A field that is undefined leaves the item's own alone. */
+export interface Draft {
+  line: Line;
+  name: string;
+  sku: string | undefined;
+  barcodes: string[];
+  category: string | undefined;
+  unit: Unit | undefined;
+  unitCost: string | undefined;
+  salePrice: string | undefined;
+  archived: boolean | undefined;
+  rounded: boolean;
+}
+
+export interface ReadFile {
+  layout: ImportLayout;
+  drafts: Draft[];
+  notes: Notes;
+}
+
+const TOTAL = /^(sub-? ?)?tota(l|is|les)( (geral|general|(de )?(itens|items|produtos|productos)))?( ?:.*)?$/i;
+
+/** Null when it is no amount. Zero is how exports say that they don't know it. */
+function readMoneyCell(
+  cell: Cell | undefined,
+  mark: Mark,
+  warn: Warn,
+): { money?: string; rounded?: boolean } | null {
+  if (!cell || holdsNoAmount(cell)) return {};
+  const read = readAmount(cell, mark);
+  if (!read) return null;
+  const exact = new Exact(read.amount);
+  const money = toMoney(exact);
+  if (exact.lt(0) || moneyProblem(money)) return null;
+  if (read.odd) warn('other_decimal_mark', textOf(cell));
+  return { money: money === '0.00' ? undefined : money, rounded: !exact.eq(money) };
+}
+
+function unitOf({ cells }: Line, warn: Warn): Unit | undefined {
+  const text = textOf(cells.unit);
+  const unit = text ? readUnit(text) : undefined;
+  if (unit) return unit;
+  const weighed = readFlag(textOf(cells.soldByWeight));
+  if (weighed !== undefined) return weighed ? 'kg' : 'un';
+  if (!isNothing(text)) warn('unit_unknown', text);
+  return undefined;
+}
+
+function faultIn({ cells, broken }: Line): ImportNoteCode | undefined {
+  if (broken) return 'row_broken';
+  if (isNothing(textOf(cells.name))) return 'name_missing';
+  if (textOf(cells.name).length > LIMITS.nameLength) return 'name_long';
+  if (textOf(cells.sku).length > LIMITS.codeLength) return 'sku_long';
+  return textOf(cells.category).length > LIMITS.nameLength ? 'category_long' : undefined;
+}
+
+function readDraft(line: Line, marks: Record<AmountField, Mark>, notes: Notes): Draft | void {
+  const { cells } = line;
+  const warn: Warn = (code, value) => notes.warn(line, code, value);
+  const name = textOf(cells.name);
+  const label = cells.sku && name ? '' : name || textOf(cells.sku);
+  if (TOTAL.test(label) && !cells.barcodes) return warn('total_skipped', label);
+  const fault = faultIn(line);
+  if (fault) return notes.refuse(line, fault);
+  const cost = readMoneyCell(cells.unitCost, marks.unitCost, warn);
+  if (!cost) return notes.refuse(line, 'cost_invalid', textOf(cells.unitCost));
+  const price = readMoneyCell(cells.salePrice, marks.salePrice, warn);
+  if (!price) warn('price_invalid', textOf(cells.salePrice));
+  const category = textOf(cells.category);
+  return {
+    line,
+    name,
+    sku: readSku(textOf(cells.sku), warn),
+    barcodes: readBarcodes(textOf(cells.barcodes), warn),
+    category: isNothing(category) ? undefined : category,
+    unit: unitOf(line, warn),
+    unitCost: cost.money,
+    salePrice: price?.money,
+    archived: readFlag(textOf(cells.archived)),
+    rounded: cost.rounded ?? false,
+  };
+}
+
+/** All that can be known of a file without the company's catalogue. */
+export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise<ReadFile> {
+  const table = await readTable(bytes, options.columns ?? {});
+  const layout = describeLayout(table.layout);
+
+  const markOf = async (field: AmountField): Promise<Mark> => {
+    const found = await findMark(table.lines, field);
+    if (typeof found === 'string') return found;
+    const header = layout.columns[field] ?? '';
+    const unclear = { row: found.row, header, value: textOf(found.cells[field]) };
+    layout.unclear ??= unclear;
+    if (options.decimal) return options.decimal;
+    throw new Refusal('import_decimal_unclear', {
+      message: `Row ${found.row} has "${unclear.value}" under "${header}", and the column does not show whether "." or "," marks decimals. Set the option "decimal".`,
+      details: layout,
+    });
+  };
+  const marks = { unitCost: await markOf('unitCost'), salePrice: await markOf('salePrice') };
+
+  const notes = new Notes();
+  const drafts: Draft[] = [];
+  await forEachInTurns(table.lines, (line) => {
+    const draft = readDraft(line, marks, notes);
+    if (draft) drafts.push(draft);
+  });
+  const grouped = drafts.find(({ sku }) => sku && /\D/.test(sku));
+  if (grouped && areGrouped(drafts.flatMap(({ sku }) => sku ?? []))) {
+    notes.warn(grouped.line, 'sku_grouped', grouped.sku);
+  }
+  return { layout, drafts, notes };
+}

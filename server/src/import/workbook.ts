@@ -1,0 +1,72 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { LIMITS } from '@retail-loss/domain/limits';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { Worker } from 'node:worker_threads';
+import { Parse, type Entry } from 'unzipper-esm';
+import { rootCause } from '../failures';
+import type { SheetRow } from './cells';
+
+/** Room for the largest import. A sheet that spreads a few cells over millions needs more. */
+const WORKER_MEGABYTES = 512;
+
+export interface Workbook {
+  sheets: (() => AsyncGenerator<SheetRow>)[];
+  close: () => Promise<unknown>;
+}
+
+/** Unpacks without keeping anything, since the sizes that an archive states may be false. */
+function refuseOversized(bytes: Buffer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const archive = Readable.from([bytes]).pipe(Parse());
+    let [stated, unpacked] = [0, 0];
+    archive.on('error', reject).on('finish', resolve);
+    archive.on('entry', (entry: Entry & { vars: { uncompressedSize: number } }) => {
+      const check = (): void => {
+        if (Math.max(stated, unpacked) <= LIMITS.importUnpackedBytes) return;
+        entry.destroy();
+        reject(new Refusal('import_too_large'));
+      };
+      entry.on('error', reject).on('data', (chunk: Buffer) => {
+        unpacked += chunk.length;
+        check();
+      });
+      stated += entry.vars.uncompressedSize;
+      check();
+    });
+  });
+}
+
+function refuse(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  const { code } = rootCause(error);
+  if (code === 'MODULE_NOT_FOUND' || code === 'ERR_MODULE_NOT_FOUND') throw error;
+  throw new Refusal(code === 'ERR_WORKER_OUT_OF_MEMORY' ? 'import_too_large' : 'import_unreadable');
+}
+
+/** Reads an XLSX in a thread of its own, which bounds its memory and leaves the server free. */
+export async function openWorkbook(bytes: Buffer): Promise<Workbook> {
+  await refuseOversized(bytes).catch(refuse);
+  const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), {
+    workerData: bytes,
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_MEGABYTES },
+  });
+  const reply = async <Message>(): Promise<Message> =>
+    (await once(worker, 'message').catch(refuse))[0] as Message;
+
+  async function* rowsOf(sheet: number, size: number): AsyncGenerator<SheetRow> {
+    for (let start = 0; start < size; ) {
+      worker.postMessage({ sheet, start });
+      const rows = await reply<SheetRow[]>();
+      start += rows.length;
+      yield* rows;
+    }
+  }
+
+  const sizes = await reply<number[]>();
+  return {
+    sheets: sizes.map((size, sheet) => () => rowsOf(sheet, size)),
+    close: () => worker.terminate(),
+  };
+}

@@ -1,0 +1,27 @@
+// Plain JavaScript, because a worker thread starts without the server's TypeScript loader.
+import { parentPort, workerData } from 'node:worker_threads';
+import readWorkbook from 'read-excel-file/node';
+
+const ROWS_PER_MESSAGE = 1000;
+/** All that a spreadsheet keeps of a number. The digits after these are binary noise. */
+const SIGNIFICANT_DIGITS = 15;
+
+function toCell(value) {
+  if (value === null) return '';
+  if (typeof value === 'number') {
+    return { digits: String(Number(value.toPrecision(SIGNIFICANT_DIGITS))) };
+  }
+  return value instanceof Date ? (value.toJSON() ?? '') : String(value);
+}
+
+const sheets = (await readWorkbook(Buffer.from(workerData))).map(({ data }) =>
+  data
+    .map((values, index) => ({ row: index + 1, values }))
+    .filter(({ values }) => values.some((value) => value !== null)),
+);
+
+parentPort.on('message', ({ sheet, start }) => {
+  const rows = sheets[sheet].slice(start, start + ROWS_PER_MESSAGE);
+  parentPort.postMessage(rows.map(({ row, values }) => ({ row, cells: values.map(toCell) })));
+});
+parentPort.postMessage(sheets.map((rows) => rows.length));
