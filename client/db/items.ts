@@ -1,4 +1,5 @@
 import type { Item } from '@retail-loss/domain/schemas/item';
+import { count, gt } from 'drizzle-orm';
 import { isAmong } from './bulk';
 import type { Db } from './localDb';
 import { items } from './schema';
@@ -10,4 +11,15 @@ export function getItems(db: Db, ids: readonly string[]): Promise<Item[]> {
 export async function getItem(db: Db, id: string): Promise<Item | null> {
   const [item] = await getItems(db, [id]);
   return item ?? null;
+}
+
+/** Archived items included. */
+export async function countItems(db: Db): Promise<number> {
+  const [row] = await db.select({ total: count() }).from(items);
+  return row?.total ?? 0;
+}
+
+/** One page of the whole catalogue, by id. */
+export function listItemsAfter(db: Db, lastId: string, limit: number): Promise<Item[]> {
+  return db.select().from(items).where(gt(items.id, lastId)).orderBy(items.id).limit(limit);
 }

@@ -8,7 +8,7 @@ export const IMPORT_NOTES = {
   row_broken: 'The cells do not line up with the header. Look for a stray separator or quote.',
   row_conflict: 'Row {{value}} has the same item with other details.',
   name_ambiguous: 'Several items are named "{{value}}". Add a SKU or barcode to tell them apart.',
-  row_repeated: 'The row repeats row {{value}} and was skipped.',
+  row_repeated: 'The row repeats the item of row {{value}}.',
   total_skipped: '"{{value}}" looks like a total and was skipped.',
   sku_ruined: 'A spreadsheet turned the SKU into "{{value}}", so it was left out.',
   sku_grouped: 'SKUs such as "{{value}}" have a thousands separator, and are kept as written.',

@@ -1,0 +1,114 @@
+import type { Item } from '@retail-loss/domain/schemas/item';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddButton } from '@/components/AddButton';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/toast';
+import { countItems } from '@/db/items';
+import { useTypingScanner } from '@/features/scanning/useTypingScanner';
+import { useLocalQuery } from '@/store/localQuery';
+import { FilesSheet, openImport } from './FilesSheet';
+import { ItemFilters } from './ItemFilters';
+import { ItemList } from './ItemList';
+import { ItemSheet } from './ItemSheet';
+import { productCode } from './productCode';
+import { SelectionBar } from './SelectionBar';
+import { useItemList } from './useItemList';
+
+export function ItemsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useItemList();
+  const { filter, selection } = list;
+  const total = useLocalQuery(['itemCount'], ['items'], countItems).data;
+  const [editing, setEditing] = useState<Item | 'new' | null>(null);
+  const [filesOpen, setFilesOpen] = useState(false);
+  useTypingScanner((scan) => list.setFilter({ ...filter, text: productCode(scan) }), !editing);
+
+  const add = { label: t('catalogue.add'), onPress: () => setEditing('new') };
+  const searched = filter.text.trim();
+  const onSaved = (): void => {
+    setEditing(null);
+    showToast({ text: t('catalogue.saved') });
+  };
+
+  const footer = selection && (
+    <SelectionBar
+      ids={[...selection]}
+      archived={filter.archived}
+      onSelectAll={list.selectAll}
+      onDone={() => list.setSelection(null)}
+    />
+  );
+  const noMatch = (
+    <EmptyState icon="search" title={t('catalogue.noMatch.title')} text={t('catalogue.noMatch.text')} />
+  );
+
+  return (
+    <Screen
+      title={t('catalogue.title')}
+      scroll={total === 0}
+      action={
+        <IconButton icon="more-vertical" label={t('catalogue.files.title')} onPress={() => setFilesOpen(true)} />
+      }
+      footer={footer}
+      floating={!selection && total !== 0 && <AddButton {...add} />}
+    >
+      {total === 0 ? (
+        <EmptyState
+          icon="package"
+          title={t('catalogue.empty.title')}
+          text={t('catalogue.empty.text')}
+          action={{ label: t('catalogue.files.import'), onPress: openImport }}
+        >
+          <Button variant="plain" {...add} />
+        </EmptyState>
+      ) : (
+        <>
+          <ItemFilters filter={filter} onChange={list.setFilter}>
+            <Chip
+              role="checkbox"
+              label={t('catalogue.select')}
+              selected={!!selection}
+              onPress={() => list.setSelection(selection ? null : new Set())}
+            />
+          </ItemFilters>
+          <Loaded query={list.items}>
+            {(items) =>
+              items.length === 0 ? (
+                noMatch
+              ) : (
+                <ItemList
+                  key={JSON.stringify(filter)}
+                  items={items}
+                  selection={selection}
+                  onPress={selection ? list.toggle : setEditing}
+                  onLongPress={list.toggle}
+                  onEndReached={list.loadMore}
+                />
+              )
+            }
+          </Loaded>
+        </>
+      )}
+      {editing && (
+        <ItemSheet
+          item={editing === 'new' ? undefined : editing}
+          initial={list.items.data?.length === 0 ? startFrom(searched) : undefined}
+          onSaved={onSaved}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {filesOpen && <FilesSheet onClose={() => setFilesOpen(false)} />}
+    </Screen>
+  );
+}
+
+/** A search that found nothing begins the new item. */
+function startFrom(searched: string): { name?: string; barcode?: string } {
+  return /^\d{8,14}$/.test(searched) ? { barcode: searched } : { name: searched };
+}

@@ -1,0 +1,93 @@
+import {
+  IMPORT_FIELDS,
+  type ImportField,
+  type ImportLayout,
+  type ImportOptions,
+} from '@retail-loss/domain/schemas/itemImport';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ChipChoice } from '@/components/Choices';
+import { Column, Grid } from '@/components/Layout';
+import { PickerField } from '@/components/PickerField';
+import { EntryField } from '@/features/lists/EntryField';
+import type { ImportDraft } from './useImport';
+
+interface ColumnsStepProps {
+  draft: ImportDraft;
+  onChange: (draft: ImportDraft) => void;
+}
+
+export function isAnswered({ layout, options }: ImportDraft): boolean {
+  return !!layout.columns.name && (!layout.unclear || !!options.decimal);
+}
+
+export function ColumnsStep({ draft, onChange }: ColumnsStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { layout, options } = draft;
+  const choose = (choice: ImportOptions, next: ImportLayout = layout): void =>
+    onChange({ ...draft, options: { ...options, ...choice }, layout: next, result: null });
+  const mapColumn = (field: ImportField, header: string): void => {
+    const columns = { ...layout.columns, [field]: header || null };
+    // The answer about decimals was given for one column, and says nothing of another.
+    const stale = layout.unclear?.header === layout.columns[field];
+    choose(
+      { columns, ...(stale && { decimal: undefined }) },
+      { ...layout, columns, ...(stale && { unclear: undefined }) },
+    );
+  };
+  const headers = [
+    { value: '', label: t('catalogue.import.columns.none') },
+    ...layout.headers.map(({ header, example }) => ({
+      value: header,
+      label: header.startsWith('#') ? `${header} (${example})` : header,
+    })),
+  ];
+
+  return (
+    <>
+      {layout.unclear && (
+        <Card>
+          <Column gap="xs">
+            <ChipChoice
+              label={t('catalogue.import.columns.question', layout.unclear)}
+              options={[
+                { value: '.', label: t('catalogue.import.columns.marks.dot') },
+                { value: ',', label: t('catalogue.import.columns.marks.comma') },
+              ]}
+              value={options.decimal}
+              onChange={(decimal) => choose({ decimal })}
+            />
+            <AppText variant="meta" tone="secondary">
+              {t('catalogue.import.columns.questionText', layout.unclear)}
+            </AppText>
+          </Column>
+        </Card>
+      )}
+      <Grid>
+        {IMPORT_FIELDS.map((field) => {
+          const chosen = layout.headers.find(({ header }) => header === layout.columns[field]);
+          return (
+            <PickerField
+              key={field}
+              label={t(`catalogue.fields.${field}`)}
+              options={headers}
+              value={chosen?.header ?? ''}
+              onChange={(header) => mapColumn(field, header)}
+              hint={chosen?.example && t('catalogue.import.columns.example', chosen)}
+              error={field === 'name' && !chosen ? t('catalogue.import.columns.needName') : undefined}
+            />
+          );
+        })}
+        <EntryField
+          list="categories"
+          label={t('catalogue.import.columns.defaultCategory')}
+          noneLabel={t('catalogue.uncategorised')}
+          value={options.defaultCategoryId}
+          onChange={(id) => choose({ defaultCategoryId: id || null })}
+        />
+      </Grid>
+    </>
+  );
+}

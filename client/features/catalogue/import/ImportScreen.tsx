@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonProps } from '@/components/Button';
+import { IconWell } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { goBack, Screen } from '@/components/Screen';
+import { useOnline } from '@/store/sync';
+import { OfflineNotice } from '../OfflineNotice';
+import { ColumnsStep, isAnswered } from './ColumnsStep';
+import { Failure, Introduction, Working } from './ImportParts';
+import { Counts, FirstRows, Remarks } from './Outcome';
+import { Problems } from './Problems';
+import { useImport } from './useImport';
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { step, progress, error, ...flow } = useImport();
+
+  const page = (body: ReactNode, next: ButtonProps, onBack = goBack): ReactElement => (
+    <Screen
+      key={step.name}
+      title={t('catalogue.import.title')}
+      surface={step.name === 'columns' ? 'card' : 'page'}
+      onBack={progress ? goBack : onBack}
+      action={
+        step.name !== 'pick' && (
+          <IconButton
+            icon="file-plus"
+            label={t('catalogue.import.pick.another')}
+            disabled={!online || !!progress}
+            onPress={flow.pick}
+          />
+        )
+      }
+      footer={
+        progress ? (
+          <Working {...progress} />
+        ) : (
+          <>
+            {step.name !== 'done' && <OfflineNotice />}
+            <Failure error={error} />
+            <Button {...next} />
+          </>
+        )
+      }
+    >
+      {body}
+    </Screen>
+  );
+
+  if (step.name === 'pick') {
+    const label = t('catalogue.import.pick.choose');
+    return page(<Introduction />, { label, icon: 'upload', disabled: !online, onPress: flow.pick });
+  }
+
+  const { draft } = step;
+  const heading = (
+    <Row gap="md">
+      <IconWell name={step.name === 'done' ? 'check-circle' : 'file-text'} />
+      <Column grow>
+        <AppText variant="figure" role="heading" aria-level={2}>
+          {t(`catalogue.import.${step.name}.title`)}
+        </AppText>
+        <AppText variant="meta" tone="secondary" numberOfLines={1}>
+          {draft.file.name}
+        </AppText>
+      </Column>
+    </Row>
+  );
+
+  if (step.name === 'columns') {
+    return page(
+      <>
+        {heading}
+        <ColumnsStep draft={draft} onChange={flow.showColumns} />
+      </>,
+      {
+        label: t('catalogue.import.columns.next'),
+        disabled: !online || !isAnswered(draft),
+        onPress: () => flow.preview(draft),
+      },
+    );
+  }
+
+  const { result } = step;
+  const count = result.created + result.updated;
+  const previewing = step.name === 'preview';
+  return page(
+    <>
+      {heading}
+      <Counts result={result} />
+      <Remarks result={result} />
+      <Problems result={result} />
+      {previewing && <FirstRows result={result} />}
+    </>,
+    previewing && count > 0
+      ? {
+          label: t('catalogue.import.preview.confirm', { count }),
+          disabled: !online,
+          onPress: () => flow.confirm(draft),
+        }
+      : { label: t('catalogue.import.done.action'), onPress: () => router.dismissTo('/setup/items') },
+    previewing ? () => flow.showColumns(draft) : goBack,
+  );
+}
+

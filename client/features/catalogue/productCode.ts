@@ -1,0 +1,7 @@
+import { readGs1, withoutSymbology } from '@retail-loss/domain/barcodes';
+
+/** The part of a scan that names the product. A GS1 label also holds a batch, date or weight. */
+export function productCode(scan: string): string {
+  const code = withoutSymbology(scan);
+  return readGs1(code)?.gtin ?? code;
+}
