@@ -1,6 +1,6 @@
 import { LIMITS } from '@retail-loss/domain/limits';
 import type { Item } from '@retail-loss/domain/schemas/item';
-import { keepPreviousData, useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,11 +31,11 @@ export function useItemList(): ItemListState {
   const [filter, setFilter] = useState(NO_FILTER);
   const [limit, setLimit] = useState(FIRST_PAGE);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const items = useLocalQuery(
+  const items = useLocalQuery<Item[]>(
     ['catalogue', filter, limit],
     ['items', 'categories'],
     (db) => searchItems(db, filter.text, { ...filter, limit }),
-    { placeholderData: keepPreviousData, subscribed: useIsFocused(), gcTime: 0 },
+    { placeholderData: (previous) => previous, subscribed: useIsFocused(), gcTime: 0 },
   );
   const selectAll = useMutation({
     mutationFn: () =>

@@ -68,7 +68,13 @@ function faultIn({ cells, broken }: Line): ImportNoteCode | undefined {
   return textOf(cells.category).length > LIMITS.nameLength ? 'category_long' : undefined;
 }
 
-function readDraft(line: Line, marks: Record<AmountField, Mark>, notes: Notes): Draft | void {
+/** What holds for a whole file. */
+interface Conventions extends Record<AmountField, Mark> {
+  /** A "Categories" column lists several, of which the first is taken. */
+  listsCategories: boolean;
+}
+
+function readDraft(line: Line, file: Conventions, notes: Notes): Draft | void {
   const { cells } = line;
   const warn: Warn = (code, value) => notes.warn(line, code, value);
   const name = textOf(cells.name);
@@ -76,11 +82,12 @@ function readDraft(line: Line, marks: Record<AmountField, Mark>, notes: Notes): 
   if (TOTAL.test(label) && !cells.barcodes) return warn('total_skipped', label);
   const fault = faultIn(line);
   if (fault) return notes.refuse(line, fault);
-  const cost = readMoneyCell(cells.unitCost, marks.unitCost, warn);
+  const cost = readMoneyCell(cells.unitCost, file.unitCost, warn);
   if (!cost) return notes.refuse(line, 'cost_invalid', textOf(cells.unitCost));
-  const price = readMoneyCell(cells.salePrice, marks.salePrice, warn);
+  const price = readMoneyCell(cells.salePrice, file.salePrice, warn);
   if (!price) warn('price_invalid', textOf(cells.salePrice));
-  const category = textOf(cells.category);
+  const categories = textOf(cells.category);
+  const category = file.listsCategories ? categories.replace(/ ?,.*/, '') : categories;
   return {
     line,
     name,
@@ -112,12 +119,12 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
       details: layout,
     });
   };
-  const marks = { unitCost: await markOf('unitCost'), salePrice: await markOf('salePrice') };
+  const file = { unitCost: await markOf('unitCost'), salePrice: await markOf('salePrice'), listsCategories: /^categor[ií][ae]s$/i.test(layout.columns.category ?? '') };
 
   const notes = new Notes();
   const drafts: Draft[] = [];
   await forEachInTurns(table.lines, (line) => {
-    const draft = readDraft(line, marks, notes);
+    const draft = readDraft(line, file, notes);
     if (draft) drafts.push(draft);
   });
   const grouped = drafts.find(({ sku }) => sku && /\D/.test(sku));

@@ -4,7 +4,8 @@ import { chardet } from 'jschardet';
 import { csvRows, SEPARATORS } from './csvRows';
 import { openWorkbook, type Workbook } from './workbook';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+/** What Excel's kinds of CSV are saved in, in Portuguese, Spanish and English. */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp850', 'mac-roman'];
 const WORKBOOK_TYPE = /spreadsheetml|application\/zip/;
 
 /** Every way to read the file as rows: a workbook's sheets, or a text under each separator. */
