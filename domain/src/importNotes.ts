@@ -18,7 +18,8 @@ export const IMPORT_NOTES = {
   barcode_surplus: 'An item has at most 20 barcodes, so {{value}} was left out.',
   unit_unknown: 'The unit "{{value}}" is not un, kg or l. A new item is counted in un.',
   price_invalid: 'The sale price "{{value}}" is not an amount and was left out.',
-  other_decimal_mark: '"{{value}}" has another decimal mark than its column, and was read by its own.',
+  other_decimal_mark:
+    '"{{value}}" has another decimal mark than its column, and was read by its own.',
 } as const;
 
 export type ImportNoteCode = keyof typeof IMPORT_NOTES;

@@ -21,7 +21,14 @@ async function openShop() {
     feed,
     load: (content, options?) => ok(importFile(shop.admin, content, options)),
     add: (fields) =>
-      ok(shop.admin.post('/items', { categoryId: shop.category.id, unit: 'un', unitCost: '1.00', ...fields })),
+      ok(
+        shop.admin.post('/items', {
+          categoryId: shop.category.id,
+          unit: 'un',
+          unitCost: '1.00',
+          ...fields,
+        }),
+      ),
     find: async (name) => (await feed('items')).find((item) => item.name === name),
   };
 }
@@ -51,10 +58,16 @@ test('rows match by SKU, then barcode, and by name only when they have neither',
   const shop = await openShop();
   const bySku = await shop.add({ name: 'Tea', sku: 'a1' });
   const byBarcode = await shop.add({ name: 'Jam', barcodes: ['884912129741'] });
-  const result = await shop.load('SKU,Barcode,Name\nA1,,Green tea\nB2,0884912129741,Fig jam\n007,,Milk\n7,,Rice');
+  const result = await shop.load(
+    'SKU,Barcode,Name\nA1,,Green tea\nB2,0884912129741,Fig jam\n007,,Milk\n7,,Rice',
+  );
   expect(result).toMatchObject({ created: 2, updated: 2, warnings: [] });
   expect(await shop.find('Green tea')).toMatchObject({ id: bySku.id, sku: 'a1' });
-  expect(await shop.find('Fig jam')).toMatchObject({ id: byBarcode.id, sku: 'B2', barcodes: ['884912129741'] });
+  expect(await shop.find('Fig jam')).toMatchObject({
+    id: byBarcode.id,
+    sku: 'B2',
+    barcodes: ['884912129741'],
+  });
 
   await shop.add({ name: 'Rice', sku: '8' });
   expect(codes((await shop.load('Name,Cost\nRice,9')).errors)).toEqual([[2, 'name_ambiguous']]);
@@ -62,7 +75,13 @@ test('rows match by SKU, then barcode, and by name only when they have neither',
 
 test('a missing column, a blank cell or a zero cost leaves its field alone', async () => {
   const shop = await openShop();
-  const item = await shop.add({ name: 'Ham', sku: '1', barcodes: ['40123455'], unit: 'kg', salePrice: '9.00' });
+  const item = await shop.add({
+    name: 'Ham',
+    sku: '1',
+    barcodes: ['40123455'],
+    unit: 'kg',
+    salePrice: '9.00',
+  });
   expect(await shop.load('SKU,Name\n1,Ham')).toMatchObject({ unchanged: 1, newCategories: [] });
   await shop.load('SKU,Name,Cost,Category,Barcode\n1,Ham,0.00,,96385074');
   expect(await shop.find('Ham')).toEqual({ ...item, barcodes: ['40123455', '96385074'] });
@@ -84,13 +103,23 @@ test('the same file twice changes nothing, repeats and taken barcodes included',
   const first = await shop.load(file);
   expect(first.created).toBe(5);
   expect(codes(first.errors)).toEqual([[7, 'row_conflict']]);
-  expect(codes(first.warnings)).toEqual([[3, 'barcode_taken'], [4, 'barcode_taken'], [6, 'row_repeated']]);
+  expect(codes(first.warnings)).toEqual([
+    [3, 'barcode_taken'],
+    [4, 'barcode_taken'],
+    [6, 'row_repeated'],
+  ]);
   expect((await shop.find('Salt')).barcodes).toEqual(['96385074', '7891234567895']);
 
   const { cursor } = await pullAll(shop.admin, 'items');
   expect(await shop.load(file)).toMatchObject({ created: 0, updated: 0, unchanged: 5 });
   expect((await pullAll(shop.admin, 'items', { since: cursor })).rows).toEqual([]);
-  const twin = { name: 'Twin', categoryId: shop.category.id, unit: 'un', unitCost: '1', barcodes: ['96385074'] };
+  const twin = {
+    name: 'Twin',
+    categoryId: shop.category.id,
+    unit: 'un',
+    unitCost: '1',
+    barcodes: ['96385074'],
+  };
   expect((await shop.admin.post('/items', twin)).code).toBe('duplicate_barcode');
 });
 
@@ -98,7 +127,9 @@ test('rows with no category go to the chosen one, or to one "Uncategorised" in a
   const shop = await openShop();
   await shop.load('Name\nCream', { defaultCategoryId: shop.category.id });
   expect((await shop.find('Cream')).categoryId).toBe(shop.category.id);
-  expect((await shop.load('Name\nSal', { language: 'pt-BR' })).newCategories).toEqual(['Sem categoria']);
+  expect((await shop.load('Name\nSal', { language: 'pt-BR' })).newCategories).toEqual([
+    'Sem categoria',
+  ]);
   expect((await shop.load('Name\nSalt')).newCategories).toEqual([]);
   const typed = await shop.add({ name: 'Pepper', categoryId: null });
   expect(typed.categoryId).toBe((await shop.find('Sal')).categoryId);
@@ -109,7 +140,10 @@ test('a failure after thousands of rows leaves none of them, and no category', a
   const run = (statement) => server.services.database.direct.execute(sql.raw(statement));
   await run(`alter table items add constraint no_poison check (name <> 'Poison')`);
   const rows = Array.from({ length: 2500 }, (_, n) => `Item ${n},Bakery`);
-  const reply = await importFile(shop.admin, ['Name,Category', ...rows, 'Poison,Bakery'].join('\n'));
+  const reply = await importFile(
+    shop.admin,
+    ['Name,Category', ...rows, 'Poison,Bakery'].join('\n'),
+  );
   await run('alter table items drop constraint no_poison');
   expect(reply.status).toBe(500);
   expect(await shop.feed('items')).toHaveLength(1);
@@ -136,7 +170,12 @@ describe('a refusal names its cause and changes nothing', async () => {
 
   test.each([
     ['a PDF', () => '%PDF-1.7\n1 0 obj\n', 415, /PDF/],
-    ['a cut-off workbook', () => buildWorkbook([['Name'], ['Milk']]).slice(0, 200), 415, /CSV or XLSX/],
+    [
+      'a cut-off workbook',
+      () => buildWorkbook([['Name'], ['Milk']]).slice(0, 200),
+      415,
+      /CSV or XLSX/,
+    ],
     ['an empty file', () => '', 422, /no rows/],
     ['a header alone', () => 'Name;Cost\r\n;\r\n', 422, /no rows/],
     ['an empty workbook', () => buildWorkbook([]), 422, /no rows/],
@@ -147,21 +186,30 @@ describe('a refusal names its cause and changes nothing', async () => {
     ['over 5,000 categories', () => ['Name,Category', ...manyCategories].join('\n'), 409, /5,000/],
   ])('%s', async (_kind, content, status, cause) => {
     const reply = await importFile(shop.admin, content());
-    expect([reply.status, reply.body.error?.message]).toEqual([status, expect.stringMatching(cause)]);
+    expect([reply.status, reply.body.error?.message]).toEqual([
+      status,
+      expect.stringMatching(cause),
+    ]);
     expect(await shop.feed('items')).toHaveLength(1);
     expect(await shop.feed('categories')).toHaveLength(1);
   });
 
-  test.each([3 * 2 ** 30, 1000])('a workbook that unpacks to 3 GB and claims %d bytes', async (size) => {
-    const bomb = zipBomb(size);
-    const before = process.memoryUsage.rss();
-    let peak = before;
-    const watch = setInterval(() => (peak = Math.max(peak, process.memoryUsage.rss())), 5);
-    const reply = await importFile(shop.admin, bomb);
-    clearInterval(watch);
-    expect([reply.status, reply.body.error.message]).toEqual([413, expect.stringMatching(/unpacked/)]);
-    expect(peak - before).toBeLessThan(150 * 2 ** 20);
-  });
+  test.each([3 * 2 ** 30, 1000])(
+    'a workbook that unpacks to 3 GB and claims %d bytes',
+    async (size) => {
+      const bomb = zipBomb(size);
+      const before = process.memoryUsage.rss();
+      let peak = before;
+      const watch = setInterval(() => (peak = Math.max(peak, process.memoryUsage.rss())), 5);
+      const reply = await importFile(shop.admin, bomb);
+      clearInterval(watch);
+      expect([reply.status, reply.body.error.message]).toEqual([
+        413,
+        expect.stringMatching(/unpacked/),
+      ]);
+      expect(peak - before).toBeLessThan(150 * 2 ** 20);
+    },
+  );
 
   test.each([
     [{ columns: { unitCost: 'Price' } }, 'import_unknown_column'],
@@ -189,7 +237,11 @@ describe.skipIf(!hasSamples)('real shops’ files', () => {
   test.each([
     ['br-convenience-costs.csv', {}, { count: 25 }],
     ['br-supermarket-cost.csv', {}, { count: 706, sum: '5036.33', refused: ['1.365.000'] }],
-    ['br-hardware-erp-export.csv', { columns: { unitCost: 'Preço de Compra' } }, { count: 1246, sum: '18659.67' }],
+    [
+      'br-hardware-erp-export.csv',
+      { columns: { unitCost: 'Preço de Compra' } },
+      { count: 1246, sum: '18659.67' },
+    ],
     ['loyverse-bakery-es.csv', {}, { count: 412, sum: '43.80', weighed: 19 }],
   ])('%s', async (name, options, expected) => {
     const shop = await openShop();

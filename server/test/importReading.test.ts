@@ -85,7 +85,9 @@ describe('a file as people save it', () => {
   });
 
   test('a file with no header is read by position, from its first row', async () => {
-    const file = await read('1;Lime;0.30\n2;Plum;6.00', { columns: { name: '#2', unitCost: '#3' } });
+    const file = await read('1;Lime;0.30\n2;Plum;6.00', {
+      columns: { name: '#2', unitCost: '#3' },
+    });
     expect(file.of('unitCost')).toEqual(['0.30', '6.00']);
   });
 
@@ -108,19 +110,39 @@ describe('columns', () => {
       'Bling',
       'ID;Código;Descrição;Unidade;NCM;Preço;Estoque;Preço de custo;Cód no fornecedor;GTIN/EAN;GTIN/EAN da embalagem;Grupo de Tags/Tags;Categoria do produto',
       '9;A1;Arroz;UN;1006;9,90;3;6,20;F1;7891234567895;;x;Grãos',
-      { sku: 'Código', name: 'Descrição', unitCost: 'Preço de custo', salePrice: 'Preço', barcodes: 'GTIN/EAN', category: 'Categoria do produto' },
+      {
+        sku: 'Código',
+        name: 'Descrição',
+        unitCost: 'Preço de custo',
+        salePrice: 'Preço',
+        barcodes: 'GTIN/EAN',
+        category: 'Categoria do produto',
+      },
     ],
     [
       'a database dump',
       'COD_PROD;DESC_PROD;COD_BARRAS;UNID;VLR_CUSTO;VLR_VENDA;COD_GRUPO;NOME_GRUPO',
       '1;Arroz;7891234567895;KG;6,20;9,90;4;Grãos',
-      { sku: 'COD_PROD', name: 'DESC_PROD', barcodes: 'COD_BARRAS', unit: 'UNID', unitCost: 'VLR_CUSTO', salePrice: 'VLR_VENDA', category: 'NOME_GRUPO' },
+      {
+        sku: 'COD_PROD',
+        name: 'DESC_PROD',
+        barcodes: 'COD_BARRAS',
+        unit: 'UNID',
+        unitCost: 'VLR_CUSTO',
+        salePrice: 'VLR_VENDA',
+        category: 'NOME_GRUPO',
+      },
     ],
     [
       'Odoo',
       'Name;Internal Reference;Sales Price;Cost;Product Category;Unit of Measure;Product Type',
       'Rice;R1;9.9;6.2;All / Food;Units;Goods',
-      { sku: 'Internal Reference', unitCost: 'Cost', category: 'Product Category', unit: 'Unit of Measure' },
+      {
+        sku: 'Internal Reference',
+        unitCost: 'Cost',
+        category: 'Product Category',
+        unit: 'Unit of Measure',
+      },
     ],
     [
       'a Spanish stock count',
@@ -189,11 +211,26 @@ describe('columns', () => {
 
 describe('amounts', () => {
   test.each([
-    [['1.300', '0.770'], ['1.30', '0.77']],
-    [['1.300', '4,5'], ['1300.00', '4.50']],
-    [['1,300', '$2,000.10'], ['1300.00', '2000.10']],
-    [['R$ 1,4250', '1 204,5 €', 'BRL 3', '2.7E+00'], ['1.43', '1204.50', '3.00', '2.70']],
-    [['-', 'R$ -', 'n/a', '0,00'], [undefined, undefined, undefined, undefined]],
+    [
+      ['1.300', '0.770'],
+      ['1.30', '0.77'],
+    ],
+    [
+      ['1.300', '4,5'],
+      ['1300.00', '4.50'],
+    ],
+    [
+      ['1,300', '$2,000.10'],
+      ['1300.00', '2000.10'],
+    ],
+    [
+      ['R$ 1,4250', '1 204,5 €', 'BRL 3', '2.7E+00'],
+      ['1.43', '1204.50', '3.00', '2.70'],
+    ],
+    [
+      ['-', 'R$ -', 'n/a', '0,00'],
+      [undefined, undefined, undefined, undefined],
+    ],
   ])('%j are %j', async (cells, costs) => {
     expect((await column('Cost', cells)).of('unitCost')).toEqual(costs);
   });
@@ -216,11 +253,21 @@ describe('amounts', () => {
   });
 
   test('a cost that is no amount refuses its row, and one with the other mark is pointed out', async () => {
-    const cells = ['0.770', '1.5', '1.365.000', '-2', '#DIV/0!', '99999999999', 'about 3', '4,50'];
+    const cells = [
+      '0.770',
+      '1.5',
+      '1.365.000',
+      '-2.5',
+      '#DIV/0!',
+      '99999999999',
+      'about 3',
+      '4,50',
+      '2.25',
+    ];
     const file = await column('Cost', cells);
     expect(file.errors).toEqual([4, 5, 6, 7, 8].map((row) => [row, 'cost_invalid']));
     expect(file.warnings).toEqual([[9, 'other_decimal_mark']]);
-    expect(file.of('unitCost')).toEqual(['0.77', '1.50', '4.50']);
+    expect(file.of('unitCost')).toEqual(['0.77', '1.50', '4.50', '2.25']);
   });
 
   test('a workbook’s numbers are read as the spreadsheet shows them', async () => {
@@ -230,7 +277,9 @@ describe('amounts', () => {
         ['Fig', 1.005, 7891234567895, true],
       ]),
     );
-    expect(file.items).toMatchObject([{ unitCost: '1.01', barcodes: ['7891234567895'], unit: 'kg' }]);
+    expect(file.items).toMatchObject([
+      { unitCost: '1.01', barcodes: ['7891234567895'], unit: 'kg' },
+    ]);
   });
 });
 
@@ -249,7 +298,16 @@ test('a useless barcode is dropped with a warning, and its item stays', async ()
 });
 
 test('a unit is read in any spelling, and a size is not taken for one', async () => {
-  const file = await column('Unit', ['UN', 'Kg.', 'Quilos', 'LT', 'litro', 'CX', 'Unit(s)', '500 g']);
+  const file = await column('Unit', [
+    'UN',
+    'Kg.',
+    'Quilos',
+    'LT',
+    'litro',
+    'CX',
+    'Unit(s)',
+    '500 g',
+  ]);
   expect(file.of('unit')).toEqual(['un', 'kg', 'kg', 'l', 'l', 'un', 'un', undefined]);
   expect(file.warnings).toEqual([[9, 'unit_unknown']]);
 });

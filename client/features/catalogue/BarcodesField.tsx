@@ -15,7 +15,11 @@ import { productCode } from './productCode';
 import type { ItemFormState } from './useSaveItem';
 
 /** One field for the usual single barcode. Earlier ones move into chips below it. */
-export function BarcodesField({ form: { control, setValue } }: { form: ItemFormState }): ReactElement {
+export function BarcodesField({
+  form: { control, setValue },
+}: {
+  form: ItemFormState;
+}): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'barcode' });
   const earlier = useWatch({ control, name: 'barcodes' });

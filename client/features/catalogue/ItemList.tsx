@@ -22,7 +22,13 @@ interface ItemListProps {
   onEndReached: () => void;
 }
 
-export function ItemList({ items, selection, onPress, onLongPress, onEndReached }: ItemListProps): ReactElement {
+export function ItemList({
+  items,
+  selection,
+  onPress,
+  onLongPress,
+  onEndReached,
+}: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = useEntries('categories').data;
@@ -43,7 +49,9 @@ export function ItemList({ items, selection, onPress, onLongPress, onEndReached 
         <ItemSummary
           item={item}
           details={[category?.name]}
-          leading={selection ? <CheckMark checked={!!checked} /> : <ColorDot color={category?.color} />}
+          leading={
+            selection ? <CheckMark checked={!!checked} /> : <ColorDot color={category?.color} />
+          }
         />
       </TouchableCard>
     );

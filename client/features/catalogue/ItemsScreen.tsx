@@ -45,7 +45,11 @@ export function ItemsScreen(): ReactElement {
     />
   );
   const noMatch = (
-    <EmptyState icon="search" title={t('catalogue.noMatch.title')} text={t('catalogue.noMatch.text')} />
+    <EmptyState
+      icon="search"
+      title={t('catalogue.noMatch.title')}
+      text={t('catalogue.noMatch.text')}
+    />
   );
 
   return (
@@ -53,7 +57,11 @@ export function ItemsScreen(): ReactElement {
       title={t('catalogue.title')}
       scroll={total === 0}
       action={
-        <IconButton icon="more-vertical" label={t('catalogue.files.title')} onPress={() => setFilesOpen(true)} />
+        <IconButton
+          icon="more-vertical"
+          label={t('catalogue.files.title')}
+          onPress={() => setFilesOpen(true)}
+        />
       }
       footer={footer}
       floating={!selection && total !== 0 && <AddButton {...add} />}

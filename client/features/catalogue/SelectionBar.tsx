@@ -21,7 +21,12 @@ interface SelectionBarProps {
   onDone: () => void;
 }
 
-export function SelectionBar({ ids, archived, onSelectAll, onDone }: SelectionBarProps): ReactElement {
+export function SelectionBar({
+  ids,
+  archived,
+  onSelectAll,
+  onDone,
+}: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [moving, setMoving] = useState(false);
@@ -30,7 +35,10 @@ export function SelectionBar({ ids, archived, onSelectAll, onDone }: SelectionBa
       await api.patch('/items', { ...change, ids: ids.slice(start, start + LIMITS.rowsPerPage) });
     }
   });
-  const apply = (change: Omit<ItemsChange, 'ids'>, outcome: 'moved' | 'archived' | 'restored'): void =>
+  const apply = (
+    change: Omit<ItemsChange, 'ids'>,
+    outcome: 'moved' | 'archived' | 'restored',
+  ): void =>
     edit.mutate(change, {
       onSuccess: () => {
         showToast({ text: t(`catalogue.${outcome}`, { count: ids.length }) });

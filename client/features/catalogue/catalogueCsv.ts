@@ -14,11 +14,15 @@ export function templateCsv(t: TFunction, language: Language): string {
   return toCsv([CATALOGUE_COLUMNS.map((column) => t(`catalogue.fields.${column}`))], language);
 }
 
-export async function catalogueCsv(local: LocalDb, t: TFunction, language: Language): Promise<string> {
+export async function catalogueCsv(
+  local: LocalDb,
+  t: TFunction,
+  language: Language,
+): Promise<string> {
   const categories = indexById(await local.read((db) => listEntries(db, 'categories')));
   const [yes, no] = [t('catalogue.files.yes'), t('catalogue.files.no')];
   const lines: string[] = [];
-  for (let lastId: string | undefined = ''; lastId !== undefined; ) {
+  for (let lastId: string | undefined = ''; lastId !== undefined;) {
     const after: string = lastId;
     const page = await local.read((db) => listItemsAfter(db, after, PAGE));
     for (const item of page) {

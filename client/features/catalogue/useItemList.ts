@@ -33,7 +33,7 @@ export function useItemList(): ItemListState {
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const items = useLocalQuery<Item[]>(
     ['catalogue', filter, limit],
-    ['items', 'categories'],
+    ['items', 'entries'],
     (db) => searchItems(db, filter.text, { ...filter, limit }),
     { placeholderData: (previous) => previous, subscribed: useIsFocused(), gcTime: 0 },
   );

@@ -71,7 +71,8 @@ export const catalogue = {
       example: 'For example: {{example}}',
       needName: 'Choose the column with the items’ names.',
       question: 'What does {{value}} mean?',
-      questionText: 'It is in row {{row}}, under “{{header}}”. Your answer covers the whole column.',
+      questionText:
+        'It is in row {{row}}, under “{{header}}”. Your answer covers the whole column.',
       marks: { dot: 'The point marks decimals', comma: 'The comma marks decimals' },
       defaultCategory: 'Category for rows without one',
       next: 'Preview',

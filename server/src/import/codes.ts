@@ -1,3 +1,4 @@
+import { hasValidCheckDigit } from '@retail-loss/domain/barcodes';
 import { distinctBarcodes } from '@retail-loss/domain/itemCodes';
 import { LIMITS } from '@retail-loss/domain/limits';
 import { isNothing } from './cells';
@@ -29,22 +30,20 @@ export function areGrouped(skus: string[]): boolean {
 }
 
 function splitBarcodes(text: string): string[] {
-  if (/^\d{1,3}([.,]\d{3}){2,4}$|^\d[\d ]{7,16}$/.test(text) && text.replace(/\D/g, '').length <= 14) {
+  if (
+    /^\d{1,3}([.,]\d{3}){2,4}$|^\d[\d ]{7,16}$/.test(text) &&
+    text.replace(/\D/g, '').length <= 14
+  ) {
     return [text.replace(/\D/g, '')];
   }
   const isList = /^\d{8,14}([,;/ ]+\d{8,14})+[,;]?$/.test(text);
   return text.split(isList ? /[,;/ ]+/ : /\s*\|\s*/);
 }
 
-function hasCheckDigit(digits: string): boolean {
-  const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 ? 3 : 1));
-  return weighted.reduce((sum, value) => sum + value, 0) % 10 === 0;
-}
-
 function isRuined(code: string): boolean {
   // A code that starts with 2 is the shop's own, and those are often padded with zeros.
   const zeroed = ZEROED.test(code) && !code.startsWith('2');
-  return RUINED.test(code) || (zeroed && (/^\d{3}0+$/.test(code) || !hasCheckDigit(code)));
+  return RUINED.test(code) || (zeroed && (/^\d{3}0+$/.test(code) || !hasValidCheckDigit(code)));
 }
 
 export function readBarcodes(text: string, warn: Warn): string[] {

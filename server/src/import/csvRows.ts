@@ -32,7 +32,9 @@ export async function* csvRows(utf8: Buffer, separator: string): AsyncGenerator<
     max_record_size: MAX_ROW_BYTES,
     info: true,
   });
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(utf8)).pipe(parser);
+  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
+    chunksOf(utf8),
+  ).pipe(parser);
   try {
     for await (const { record: cells, info } of records) {
       if (info.records > MAX_RECORDS) throw new Refusal('import_too_large');

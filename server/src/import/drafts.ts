@@ -32,7 +32,8 @@ export interface ReadFile {
   notes: Notes;
 }
 
-const TOTAL = /^(sub-? ?)?tota(l|is|les)( (geral|general|(de )?(itens|items|produtos|productos)))?( ?:.*)?$/i;
+const TOTAL =
+  /^(sub-? ?)?tota(l|is|les)( (geral|general|(de )?(itens|items|produtos|productos)))?( ?:.*)?$/i;
 
 /** Null when it is no amount. Zero is how exports say that they don't know it. */
 function readMoneyCell(
@@ -119,7 +120,11 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
       details: layout,
     });
   };
-  const file = { unitCost: await markOf('unitCost'), salePrice: await markOf('salePrice'), listsCategories: /^categor[ií][ae]s$/i.test(layout.columns.category ?? '') };
+  const file = {
+    unitCost: await markOf('unitCost'),
+    salePrice: await markOf('salePrice'),
+    listsCategories: /^categor[ií][ae]s$/i.test(layout.columns.category ?? ''),
+  };
 
   const notes = new Notes();
   const drafts: Draft[] = [];

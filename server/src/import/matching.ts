@@ -71,8 +71,7 @@ export class Matcher {
   }
 
   private pairBySku(draft: Draft, sku: string): void {
-    const match =
-      this.bySku.get(skuKey(sku)) ??
+    const match = this.bySku.get(skuKey(sku)) ??
       // With another SKU and another name, the barcode's holder is a different item.
       this.holders(draft).find(
         ({ item, draft: claimed }) =>

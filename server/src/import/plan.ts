@@ -25,7 +25,15 @@ export interface Plan {
 
 const PREVIEW_ROWS = 8;
 const NO_COST = '0.00';
-const COMPARED = ['name', 'sku', 'categoryId', 'unit', 'unitCost', 'salePrice', 'archived'] as const;
+const COMPARED = [
+  'name',
+  'sku',
+  'categoryId',
+  'unit',
+  'unitCost',
+  'salePrice',
+  'archived',
+] as const;
 
 function isSame(a: Item, b: Item): boolean {
   return a.barcodes.length === b.barcodes.length && COMPARED.every((key) => a[key] === b[key]);

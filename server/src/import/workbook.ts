@@ -15,26 +15,29 @@ export interface Workbook {
   close: () => Promise<unknown>;
 }
 
+type SizedEntry = Entry & { vars: { uncompressedSize: number } };
+
 /** Unpacks without keeping anything, since the sizes that an archive states may be false. */
-function refuseOversized(bytes: Buffer): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const archive = Readable.from([bytes]).pipe(Parse());
-    let [stated, unpacked] = [0, 0];
-    archive.on('error', reject).on('finish', resolve);
-    archive.on('entry', (entry: Entry & { vars: { uncompressedSize: number } }) => {
-      const check = (): void => {
-        if (Math.max(stated, unpacked) <= LIMITS.importUnpackedBytes) return;
-        entry.destroy();
-        reject(new Refusal('import_too_large'));
-      };
-      entry.on('error', reject).on('data', (chunk: Buffer) => {
-        unpacked += chunk.length;
-        check();
-      });
-      stated += entry.vars.uncompressedSize;
-      check();
-    });
+async function refuseOversized(bytes: Buffer): Promise<void> {
+  let [stated, unpacked] = [0, 0];
+  const measure = async (entry: SizedEntry): Promise<void> => {
+    stated += entry.vars.uncompressedSize;
+    if (stated > LIMITS.importUnpackedBytes) throw new Refusal('import_too_large');
+    for await (const chunk of entry as AsyncIterable<Buffer>) {
+      unpacked += chunk.length;
+      if (unpacked > LIMITS.importUnpackedBytes) throw new Refusal('import_too_large');
+    }
+  };
+  let last = Promise.resolve();
+  await new Promise((resolve, reject) => {
+    Readable.from([bytes])
+      .pipe(Parse())
+      .on('entry', (entry: SizedEntry) => void (last = measure(entry)).catch(reject))
+      .on('error', reject)
+      .on('finish', resolve);
   });
+  // The archive has finished once it is read, which can be before its last file is unpacked.
+  await last;
 }
 
 function refuse(error: unknown): never {
@@ -56,7 +59,7 @@ export async function openWorkbook(bytes: Buffer): Promise<Workbook> {
     (await once(worker, 'message').catch(refuse))[0] as Message;
 
   async function* rowsOf(sheet: number, size: number): AsyncGenerator<SheetRow> {
-    for (let start = 0; start < size; ) {
+    for (let start = 0; start < size;) {
       worker.postMessage({ sheet, start });
       const rows = await reply<SheetRow[]>();
       start += rows.length;

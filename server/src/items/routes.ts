@@ -1,6 +1,11 @@
 import { languageFor } from '@retail-loss/domain/languages';
 import { idParams } from '@retail-loss/domain/schemas/fields';
-import { itemChangeSchema, itemSchema, itemsChangeSchema, newItemSchema } from '@retail-loss/domain/schemas/item';
+import {
+  itemChangeSchema,
+  itemSchema,
+  itemsChangeSchema,
+  newItemSchema,
+} from '@retail-loss/domain/schemas/item';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { writeTenant } from '../http/tenant';
@@ -15,7 +20,9 @@ export function itemRoutes(api: Api): void {
     (request) => {
       const { body, headers } = request;
       const language = body.language ?? languageFor(headers['accept-language']);
-      return writeTenant(request, 'editSetup', (tenant) => createItem(tenant, { ...body, language }));
+      return writeTenant(request, 'editSetup', (tenant) =>
+        createItem(tenant, { ...body, language }),
+      );
     },
   );
 

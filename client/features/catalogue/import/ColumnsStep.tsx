@@ -76,7 +76,9 @@ export function ColumnsStep({ draft, onChange }: ColumnsStepProps): ReactElement
               value={chosen?.header ?? ''}
               onChange={(header) => mapColumn(field, header)}
               hint={chosen?.example && t('catalogue.import.columns.example', chosen)}
-              error={field === 'name' && !chosen ? t('catalogue.import.columns.needName') : undefined}
+              error={
+                field === 'name' && !chosen ? t('catalogue.import.columns.needName') : undefined
+              }
             />
           );
         })}

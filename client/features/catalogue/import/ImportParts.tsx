@@ -27,8 +27,16 @@ export function Introduction(): ReactElement {
     mutationFn: () => shareFile(t('catalogue.files.templateName'), templateCsv(t, language)),
   });
   return (
-    <EmptyState icon="file-text" title={t('catalogue.import.pick.title')} text={t('catalogue.import.pick.text')}>
-      <Button variant="plain" label={t('catalogue.files.template')} onPress={() => template.mutate()} />
+    <EmptyState
+      icon="file-text"
+      title={t('catalogue.import.pick.title')}
+      text={t('catalogue.import.pick.text')}
+    >
+      <Button
+        variant="plain"
+        label={t('catalogue.files.template')}
+        onPress={() => template.mutate()}
+      />
       <ErrorNotice error={template.error} />
     </EmptyState>
   );
@@ -42,7 +50,9 @@ export function Working({ stage, percent = 0 }: Progress): ReactElement {
       <ProgressBar label={label} percent={STAGE_PERCENT[stage] + percent / 2} />
       <Row style={styles.stage}>
         <ActivityIndicator aria-hidden color={useColors().accent} />
-        <AppText variant="label" aria-live="polite">{label}</AppText>
+        <AppText variant="label" aria-live="polite">
+          {label}
+        </AppText>
       </Row>
     </>
   );
@@ -50,7 +60,8 @@ export function Working({ stage, percent = 0 }: Progress): ReactElement {
 
 export function Failure({ error }: { error: Error | null }): ReactElement {
   const { t } = useTranslation();
-  if (error instanceof Unreachable) return <Notice tone="danger" text={t('catalogue.import.lost')} />;
+  if (error instanceof Unreachable)
+    return <Notice tone="danger" text={t('catalogue.import.lost')} />;
   const row = error instanceof Refusal && error.details?.row;
   if (typeof row !== 'number') return <ErrorNotice error={error} />;
   return <Notice tone="danger" text={t('catalogue.import.malformed', { row })} />;

@@ -103,8 +103,10 @@ export function ImportScreen(): ReactElement {
           disabled: !online,
           onPress: () => flow.confirm(draft),
         }
-      : { label: t('catalogue.import.done.action'), onPress: () => router.dismissTo('/setup/items') },
+      : {
+          label: t('catalogue.import.done.action'),
+          onPress: () => router.dismissTo('/setup/items'),
+        },
     previewing ? () => flow.showColumns(draft) : goBack,
   );
 }
-

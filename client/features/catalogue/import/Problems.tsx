@@ -1,6 +1,10 @@
 import { toCsv } from '@retail-loss/domain/csv';
 import type { Language } from '@retail-loss/domain/languages';
-import { IMPORT_FIELDS, type ImportNote, type ImportResult } from '@retail-loss/domain/schemas/itemImport';
+import {
+  IMPORT_FIELDS,
+  type ImportNote,
+  type ImportResult,
+} from '@retail-loss/domain/schemas/itemImport';
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -20,7 +24,11 @@ function noteText(t: TFunction, { code, value }: ImportNote): string {
 }
 
 /** Under our own headers, so that the file can be fixed and imported as it is. */
-function refusedRowsCsv({ errors, columns }: ImportResult, t: TFunction, language: Language): string {
+function refusedRowsCsv(
+  { errors, columns }: ImportResult,
+  t: TFunction,
+  language: Language,
+): string {
   const fields = IMPORT_FIELDS.filter((field) => columns[field]);
   const header = [
     ...fields.map((field) => t(`catalogue.fields.${field}`)),
@@ -51,7 +59,10 @@ function NoteList({ kind, notes, children }: NoteListProps): ReactElement | null
         {notes.slice(0, shown).map((note, index) => (
           <InfoRow
             key={index}
-            title={[t('catalogue.import.problems.row', { row: note.row }), note.cells?.name?.slice(0, 60)]
+            title={[
+              t('catalogue.import.problems.row', { row: note.row }),
+              note.cells?.name?.slice(0, 60),
+            ]
               .filter(Boolean)
               .join(' · ')}
             description={noteText(t, note)}

@@ -65,7 +65,8 @@ export function useImport(): ImportFlow {
       const result = await send(file, { ...options, dryRun: true });
       return { file, options, layout: result, result };
     } catch (failure) {
-      const layout = failure instanceof Refusal && importLayoutSchema.safeParse(failure.details).data;
+      const layout =
+        failure instanceof Refusal && importLayoutSchema.safeParse(failure.details).data;
       if (!layout) throw failure;
       return { file, options, layout, result: null };
     }
