@@ -14,7 +14,7 @@ export interface PageProps {
   /** An `AddButton`. */
   floating?: ReactNode;
   /** The widest that the content gets. */
-  width?: 'formColumn' | 'column' | 'wideColumn';
+  width?: 'formColumn' | 'sheetColumn' | 'column' | 'wideColumn';
   /** Forms lie on the card colour, so that their grey fields stand out. */
   surface?: 'page' | 'card';
 }

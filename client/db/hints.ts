@@ -2,7 +2,7 @@ import { DAY } from '@retail-loss/domain/durations';
 import type { UsageHints } from '@retail-loss/domain/schemas/hints';
 import type { Item } from '@retail-loss/domain/schemas/item';
 import type { Loss } from '@retail-loss/domain/schemas/loss';
-import { and, desc, lte, max, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, max, sql } from 'drizzle-orm';
 import { isAmong, upsertRows } from './bulk';
 import { getItemsInOrder, searchItems } from './itemSearch';
 import type { Db } from './localDb';
@@ -65,15 +65,18 @@ export async function lastChoice(db: Db): Promise<LastChoice | null> {
 }
 
 /** One loss doesn't show what is usual: it may itself have been a slip. */
-export async function usualQuantities(db: Db, ids: string[]): Promise<Map<string, string>> {
-  const ranks = await db.select().from(itemRanks).where(isAmong(itemRanks.id, ids));
-  return new Map(
-    ranks.filter(({ count }) => count > 1).map((rank) => [rank.id, rank.usualQuantity]),
-  );
+export async function usualQuantity(db: Db, itemId: string): Promise<string | null> {
+  const [rank] = await db.select().from(itemRanks).where(eq(itemRanks.id, itemId));
+  return rank && rank.count > 1 ? rank.usualQuantity : null;
 }
 
-/** The user's most frequent recent items, filled up from the shop's and then from the catalogue. */
-export async function frequentItems(db: Db, limit: number): Promise<Item[]> {
+/**
+ * The user's most frequent recent items, filled up from the shop's and then from the catalogue.
+ * Those that are already `placed` stay first, in their order.
+ */
+export async function frequentItems(db: Db, limit: number, placed: string[] = []): Promise<Item[]> {
+  const kept = (await getItemsInOrder(db, placed)).filter(({ archived }) => !archived);
+  if (kept.length === limit) return kept;
   const rows = await db.values<[string]>(sql`
     select id from (select items.id from (
         select item_id from ${habits} group by item_id order by sum(count) desc, max(last_at) desc
@@ -82,7 +85,7 @@ export async function frequentItems(db: Db, limit: number): Promise<Item[]> {
     union all
     select id from (select items.id from ${itemRanks} cross join items on items.id = item_ranks.id
       where ${isActive} order by item_ranks.count desc limit ${limit})`);
-  const ids = new Set(rows.flat());
+  const ids = new Set([...kept.map(({ id }) => id), ...rows.flat()]);
   if (ids.size < limit) (await searchItems(db, '', { limit })).forEach(({ id }) => ids.add(id));
   return getItemsInOrder(db, [...ids].slice(0, limit));
 }

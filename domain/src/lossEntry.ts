@@ -19,9 +19,19 @@ export function typedQuantity(quantity: string, language: Language): string {
 }
 
 /** Quantity × cost. Null while there is no quantity, or when the item has no cost. */
-export function followedValue(quantity: string, unitCost: string): string | null {
+function followedValue(quantity: string, unitCost: string): string | null {
   const reading = readQuantity(quantity);
   return reading.ok && !isZero(unitCost) ? lossValue(reading.amount, unitCost) : null;
+}
+
+/** The text of both fields. An item that isn't known yet has no cost. */
+export function shownAmounts(
+  { quantity, value }: TypedAmounts,
+  unitCost: string | undefined,
+  language: Language,
+): Record<keyof TypedAmounts, string> {
+  const followed = followedValue(quantity, unitCost ?? '0') ?? '';
+  return { quantity, value: value ?? formatPlain(followed, language) };
 }
 
 /** The value that would be saved. Null while it only waits for a quantity. */
@@ -38,6 +48,18 @@ export function readValue(
   return problem ? { ok: false, problem } : { ok: true, amount };
 }
 
+/** Both amounts as they would be saved, or the first field that needs mending. */
+export function readAmounts(
+  typed: TypedAmounts,
+  unitCost: string,
+  language: Language,
+): { quantity: string; value: string } | { invalid: keyof TypedAmounts } {
+  const quantity = readQuantity(typed.quantity);
+  const value = readValue(typed, unitCost, language);
+  if (!quantity.ok) return { invalid: 'quantity' };
+  return value?.ok ? { quantity: quantity.amount, value: value.amount } : { invalid: 'value' };
+}
+
 /** A saved loss back in a form. A value that was edited stays edited. */
 export function amountsToEdit(
   { quantity, unitCost, value }: { quantity: string; unitCost: string; value: string },
@@ -50,25 +72,23 @@ export function amountsToEdit(
   };
 }
 
-/** The text after a keypad key: a digit, the decimal mark or `BACKSPACE`. */
-export function afterKey(text: string, key: string): string {
-  if (key === BACKSPACE) return text.slice(0, -1);
+/** The text after a digit, the decimal mark or `BACKSPACE`. `replacing` starts a new number. */
+export function afterKey(before: string, key: string, replacing = false): string {
+  if (key === BACKSPACE) return before.slice(0, -1);
+  const text = replacing ? '' : before;
   if (text.length >= MAX_AMOUNT_LENGTH) return text;
   if (/\d/.test(key)) return text === '0' ? key : text + key;
   return /[.,]/.test(text) ? text : (text || '0') + key;
 }
 
-/**
- * The quantity after a scan, where `typed` is what already stands for the same item. A label's
- * weight is taken as it is, and each scan of a unit item counts one.
- */
+/** `typed` with one more scan of its item: a label's amount, or one piece of a unit item. */
 export function quantityAfterScan(
   typed: string,
   scan: { unit: Unit; quantity: string | null },
   language: Language,
 ): string {
-  if (scan.quantity) return typedQuantity(scan.quantity, language);
-  if (scan.unit !== 'un') return typed;
+  const scanned = scan.quantity ?? (scan.unit === 'un' ? '1' : null);
+  if (scanned === null) return typed;
   const before = readQuantity(typed);
-  return typedQuantity(new Exact(before.ok ? before.amount : 0).plus(1).toFixed(), language);
+  return typedQuantity(new Exact(before.ok ? before.amount : 0).plus(scanned).toFixed(), language);
 }

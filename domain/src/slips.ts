@@ -51,3 +51,8 @@ function valueSlip({ quantity, unitCost, value }: Amounts): Slip | null {
 export function findSlip(amounts: Amounts, usualQuantity: string | null): Slip | null {
   return quantitySlip(amounts, usualQuantity) ?? valueSlip(amounts);
 }
+
+/** False for an entry that is ordinary whatever the item's history, which then needn't be read. */
+export function mayBeSlip(amounts: Amounts): boolean {
+  return findSlip(amounts, '0') !== null;
+}

@@ -7,6 +7,8 @@ import { bytes, money, quantity, time } from './columns';
 
 export type LossSyncState = 'pending' | 'synced' | 'error';
 export type UploadState = 'pending' | 'uploaded' | 'error';
+/** `waiting` was put aside on purpose. The others are forms that were left half filled. */
+export type DraftKind = 'waiting' | 'form' | 'edit' | 'closing';
 
 /** The version of each loss that screens show. After a refused edit, that is the server's. */
 export const losses = sqliteTable(
@@ -96,7 +98,7 @@ export const photoFiles = sqliteTable('photo_files', {
 /** Entries that are not losses yet. They count as unsent, and are in no total. */
 export const drafts = sqliteTable('drafts', {
   id: text('id').primaryKey(),
-  kind: text('kind').notNull(),
+  kind: text('kind').$type<DraftKind>().notNull(),
   content: text('content', { mode: 'json' }).notNull(),
   updatedAt: time('updated_at').notNull(),
 });

@@ -5,6 +5,7 @@ import { Column, useIsWide } from '@/components/Layout';
 import { TabScreen } from '@/components/Screen';
 import { space } from '@/constants/scales';
 import { SubscriptionBanner } from '@/features/billing/SubscriptionBanner';
+import { WaitingDrafts } from '@/features/record/WaitingDrafts';
 import { SyncBanners } from '@/features/sync/SyncBanners';
 import { SyncChip } from '@/features/sync/SyncChip';
 import { useCan, useCompany } from '@/store/workspace';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
           <RecordButton />
           <SubscriptionBanner />
           <SyncBanners />
+          <WaitingDrafts />
           {setsUp && <FirstSteps />}
           <TodayCard />
         </Column>

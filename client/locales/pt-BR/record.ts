@@ -8,9 +8,10 @@ export const record: Messages['record'] = {
   today: 'Hoje: {{losses}} · {{value}}',
   noItems: {
     title: 'Nenhum item ainda',
-    manager: 'Cadastre o que você vende e registre as perdas aqui.',
-    operator:
+    add: 'Cadastre o que você vende e registre as perdas aqui.',
+    draft:
       'Peça a um gerente para cadastrar os itens. Até lá, digite um nome para guardar um rascunho.',
+    offline: 'Cadastrar um item exige conexão. Até lá, digite um nome para guardar um rascunho.',
     arriving: 'O catálogo chega com a primeira sincronização.',
   },
   noMatch: {
@@ -20,10 +21,10 @@ export const record: Messages['record'] = {
     offline: 'Cadastrar um item exige conexão. Por enquanto, guarde esta perda como rascunho.',
     other: 'Confira a grafia ou leia o código de barras.',
   },
+  moreResults: 'Mostrar mais',
   notListed: 'Não está na lista?',
   addItem: 'Adicionar item',
   changeItem: 'Trocar item',
-  costPerUnit: '{{cost}}/{{unit}}',
   noCost: 'sem custo',
   reasons: {
     more: 'Mais motivos',
@@ -39,19 +40,18 @@ export const record: Messages['record'] = {
   },
   resetValue: 'Voltar ao custo',
   backspace: 'Apagar último dígito',
-  decimalMark: 'Vírgula',
   keypad: 'Teclado numérico',
+  noteTitle: 'Adicionar observação',
   when: {
     title: 'Quando foi a perda?',
     chip: 'Data: {{date}}',
-    earlier: 'Antes',
     clockBehind:
       'O relógio deste aparelho está antes da última sincronização. Confirme a data da perda.',
   },
   saved: 'Salvo: {{what}}',
   changesSaved: 'Alterações salvas',
   undone: 'Desfeito',
-  gone: 'Isto não está mais neste aparelho.',
+  cannotEdit: 'Esta perda não pode ser alterada',
   replace: {
     title: 'Substituir a perda não concluída?',
     text: 'Você tinha começado uma perda de {{name}}.',
@@ -59,13 +59,20 @@ export const record: Messages['record'] = {
   },
   slip: {
     title: 'É isso mesmo: {{amount}}?',
-    usualQuantity: 'Uma perda de {{name}} costuma ser de cerca de {{usual}}.',
-    largeQuantity: 'É muito para uma só perda de {{name}}.',
+    quantity: 'Uma perda de {{name}} costuma ser de cerca de {{usual}}.',
+    large: 'É muito para uma só perda de {{name}}.',
     value: 'Pelo custo, esta perda de {{name}} é de {{usual}}.',
     use: 'Usar {{amount}}',
     keep: 'Manter {{amount}}',
   },
   draft: {
+    kinds: {
+      waiting: 'Rascunho',
+      form: 'Não salva',
+      edit: 'Alterações não salvas',
+      closing: 'Não salva',
+    },
+    start: 'Criar rascunho',
     keep: 'Guardar rascunho',
     outside: 'Rascunho · ainda fora dos totais',
     kept: 'Guardado como rascunho',
@@ -77,11 +84,10 @@ export const record: Messages['record'] = {
   },
   closing: {
     title: 'Lista de fechamento',
-    lead: 'Vários itens de uma vez',
     emptyTitle: 'Comece esta lista',
     emptyText: 'Busque ou leia o código do que vai descartar. Na próxima vez, já estará aqui.',
-    quantityOf: 'Quantidade de {{name}}',
-    valueOf: 'Valor de {{name}}',
+    quantity: 'Quantidade de {{name}}',
+    value: 'Valor de {{name}}',
     nothing: 'Digite a quantidade de pelo menos um item.',
     next: 'Próximo',
   },

@@ -1,0 +1,1 @@
+export { EditLossScreen as default } from '@/features/record/RecordScreen';

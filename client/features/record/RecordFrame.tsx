@@ -1,0 +1,71 @@
+import { Refusal } from '@retail-loss/domain/errors';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { errorText } from '@/components/errorText';
+import { Loading } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import type { Db } from '@/db/localDb';
+import { ExpiredPrompt } from '@/features/billing/ExpiredPrompt';
+import { useIsExpired } from '@/features/billing/useIsExpired';
+import { SyncChip } from '@/features/sync/SyncChip';
+import { useWorkspace } from '@/store/workspace';
+
+interface Opened<Form> {
+  form?: Form;
+  error?: unknown;
+}
+
+/** Reads what a form starts from, once: later changes to the database don't reach into it. */
+export function useOpened<Form>(open: (db: Db) => Promise<Form>): Opened<Form> {
+  const { db } = useWorkspace();
+  const [opened, setOpened] = useState<Opened<Form>>({});
+  const read = useEffectEvent(() => db.read(open));
+  useEffect(() => {
+    read().then(
+      (form) => setOpened({ form }),
+      (error: unknown) => setOpened({ error }),
+    );
+  }, []);
+  return opened;
+}
+
+interface RecordFrameProps<Form> {
+  title: string;
+  opened: Opened<Form>;
+  onBack?: () => void;
+  children: (form: Form) => ReactNode;
+}
+
+/** The screen around a recording form, and what stands in its place when it can't be shown. */
+export function RecordFrame<Form>(props: RecordFrameProps<Form>): ReactElement {
+  const { t } = useTranslation();
+  const expired = useIsExpired();
+  const { form, error } = props.opened;
+  const body = (): ReactNode => {
+    if (expired) return <ExpiredPrompt />;
+    if (form) return props.children(form);
+    if (!error) return <Loading />;
+    return (
+      <EmptyState
+        icon={error instanceof Refusal ? 'lock' : 'alert-circle'}
+        title={t(error instanceof Refusal ? 'record.cannotEdit' : 'common.loadFailed')}
+        text={errorText(t, error)}
+        action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+      />
+    );
+  };
+  return (
+    <Screen
+      scroll={false}
+      surface="card"
+      width="sheetColumn"
+      title={props.title}
+      action={<SyncChip />}
+      onBack={props.onBack}
+    >
+      {body()}
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { router, useIsFocused, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { confirm } from '@/components/confirm';
+import { errorText } from '@/components/errorText';
+import { IconWell } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { RowGroup } from '@/components/Rows';
+import { Section } from '@/components/Section';
+import { showToast } from '@/components/toast';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/components/useFormat';
+import { space } from '@/constants/scales';
+import { deleteDraft, listDrafts, type ListedDraft } from '@/db/drafts';
+import { useLocalQuery } from '@/store/localQuery';
+import { useWorkspace } from '@/store/workspace';
+import type { LossContent } from './form/lossForm';
+
+function routeOf({ id, kind }: ListedDraft): Href {
+  if (kind === 'closing') return '/losses/closing';
+  return kind === 'edit' ? `/losses/edit/${id}` : `/losses/new?draft=${id}`;
+}
+
+function DraftRow({ draft }: { draft: ListedDraft }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { db } = useWorkspace();
+  const loss = draft.kind === 'closing' ? null : (draft.content as LossContent);
+  const name = loss?.item?.name ?? loss?.unknown?.text ?? t('record.closing.title');
+  const details = [
+    t(`record.draft.kinds.${draft.kind}`),
+    loss?.quantity && [loss.quantity, loss.item?.unit].filter(Boolean).join(' '),
+    format.date(loss?.occurredAt ?? draft.updatedAt, 'shortDay'),
+  ];
+  const discard = async (): Promise<void> => {
+    const title = t('record.draft.discardTitle');
+    if (
+      await confirm({ title, text: name, confirmLabel: t('common.discard'), destructive: true })
+    ) {
+      await db.write(['drafts'], (writer) => deleteDraft(writer, draft.id));
+    }
+  };
+  const report = (error: unknown): void => showToast({ tone: 'danger', text: errorText(t, error) });
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Touchable
+        label={t('record.draft.finish', { name })}
+        onPress={() => router.push(routeOf(draft))}
+        style={styles.open}
+      >
+        <IconWell name="edit-3" tone="warning" />
+        <Column grow gap="xxs">
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="meta" tone="secondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </Column>
+      </Touchable>
+      <IconButton
+        icon="trash-2"
+        tone="secondary"
+        label={t('record.draft.discard', { name })}
+        onPress={() => void discard().catch(report)}
+      />
+    </Row>
+  );
+}
+
+/** Entries that are in no total yet: drafts, and forms that were left half filled. */
+export function WaitingDrafts(): ReactElement | null {
+  const { t } = useTranslation();
+  const { data } = useLocalQuery(['drafts'], ['drafts'], listDrafts, {
+    subscribed: useIsFocused(),
+  });
+  if (!data?.length) return null;
+  return (
+    <Section title={t('record.draft.waiting')}>
+      <RowGroup>
+        {data.map((draft) => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: space.xs },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.md,
+  },
+});

@@ -1,0 +1,72 @@
+import type { Item } from '@retail-loss/domain/schemas/item';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
+import { useOnline, useSyncStatus } from '@/store/sync';
+import { useCan } from '@/store/workspace';
+import type { Search } from './search';
+
+interface NotListedProps {
+  /** A blank search stands for a catalogue with no items. */
+  search: Search;
+  /** Other items match, so the ways out take only a line. */
+  matched?: boolean;
+  onAdded: (item: Item) => void;
+  onDraft?: () => void;
+}
+
+/** The ways on when the item isn't in the catalogue: add it, or keep the loss as a draft. */
+export function NotListed({ search, matched, onDraft }: NotListedProps): ReactElement {
+  const { t } = useTranslation();
+  const manages = useCan('editSetup');
+  const online = useOnline();
+  const arriving = useSyncStatus(({ firstSync }) => firstSync?.stage === 'catalogue');
+  const text = search.text.trim();
+  const canAdd = manages && online;
+
+  const explanation = (): string => {
+    if (arriving) return t('record.noItems.arriving');
+    if (!text) return t(`record.noItems.${canAdd ? 'add' : manages ? 'offline' : 'draft'}`);
+    if (!onDraft) return t('record.noMatch.other');
+    return t(`record.noMatch.${canAdd ? 'add' : manages ? 'offline' : 'draft'}`);
+  };
+  const ways = (
+    <>
+      {onDraft && (
+        <Button
+          variant={matched || canAdd ? 'plain' : 'primary'}
+          label={t('record.draft.start')}
+          onPress={onDraft}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      {matched ? (
+        <Row wrap gap="xs" style={styles.line}>
+          {(canAdd || onDraft) && (
+            <AppText variant="small" tone="secondary">
+              {t('record.notListed')}
+            </AppText>
+          )}
+          {ways}
+        </Row>
+      ) : (
+        <EmptyState
+          icon={text ? 'search' : 'package'}
+          title={text ? t('record.noMatch.title', { text }) : t('record.noItems.title')}
+          text={explanation()}
+        >
+          {ways}
+        </EmptyState>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'center' } });

@@ -1,0 +1,102 @@
+import type { Language } from '@retail-loss/domain/languages';
+import { afterKey, shownAmounts, type TypedAmounts } from '@retail-loss/domain/lossEntry';
+import type { Item } from '@retail-loss/domain/schemas/item';
+import type { Loss } from '@retail-loss/domain/schemas/loss';
+import { createStore, type StoreApi } from 'zustand';
+import type { Draft } from '@/db/drafts';
+import { NO_SEARCH, type Search } from '../finder/search';
+import type { ChosenIds } from '../useChoices';
+import { UNTRIED, type FormState } from '../useKeptDraft';
+
+export interface LossContent extends TypedAmounts, ChosenIds {
+  item: Item | null;
+  /** What was searched for, on a draft whose item isn't in the catalogue. */
+  unknown: Search | null;
+  /** Null is the moment of saving. */
+  occurredAt: string | null;
+  note: string;
+  /** The photos that the edited loss already has, and keeps. */
+  photoIds: string[];
+}
+
+export interface LossForm extends FormState<LossContent> {
+  /** The loss that is being edited, as it was, and as the form first showed it. */
+  editing: { loss: Loss; content: LossContent } | null;
+  /** True while the item is being chosen. */
+  picking: boolean;
+  search: Search;
+  /** The amount that the keypad types into. */
+  active: keyof TypedAmounts;
+  replacing: boolean;
+}
+
+export type LossStore = StoreApi<LossForm>;
+export type Opening = Draft<LossContent> & Partial<Pick<LossForm, 'editing'>>;
+
+export const BLANK: LossContent = {
+  item: null,
+  unknown: null,
+  quantity: '',
+  value: null,
+  reasonId: null,
+  sectorId: null,
+  occurredAt: null,
+  note: '',
+  photoIds: [],
+};
+
+export function openedAs(opening: Opening): LossForm {
+  const { item, unknown } = opening.content;
+  const picking = !item && (opening.kind === 'waiting' || !unknown);
+  const search = (picking && unknown) || NO_SEARCH;
+  const keypad = { active: 'quantity', replacing: true } as const;
+  return { editing: null, ...opening, ...UNTRIED, ...keypad, picking, search };
+}
+
+export function createLossForm(opening: Opening): LossStore {
+  return createStore(() => openedAs(opening));
+}
+
+export function change(
+  form: LossStore,
+  fields: Partial<LossContent>,
+  rest?: Partial<LossForm>,
+): void {
+  form.setState(({ content }) => ({ content: { ...content, ...fields }, ...rest }));
+}
+
+/** Whether closing the form would lose something that the user entered. */
+export function holdsWork({ kind, content, photos, editing }: LossForm): boolean {
+  if (kind === 'waiting' || photos.length > 0) return true;
+  if (editing) return JSON.stringify(content) !== JSON.stringify(editing.content);
+  return Boolean(content.quantity || content.value || content.note);
+}
+
+/** Starts the next loss, with what carries over from this one. */
+export function clear(
+  form: LossStore,
+  carried?: Partial<LossContent>,
+  id = form.getState().id,
+): void {
+  const { reasonId, sectorId } = form.getState().content;
+  const content = { ...BLANK, reasonId, sectorId, ...carried };
+  form.setState(openedAs({ id, kind: 'form', content, photos: [] }));
+}
+
+/** An edited loss keeps the cost and category that it was recorded with. */
+export function chooseItem(form: LossStore, chosen: Item, fields?: Partial<LossContent>): void {
+  const recorded = form.getState().editing?.content.item;
+  const item = recorded?.id === chosen.id ? recorded : chosen;
+  const view = { picking: false, search: NO_SEARCH, active: 'quantity', replacing: true } as const;
+  change(form, { item, unknown: null, ...fields }, view);
+}
+
+export function typeAmount(form: LossStore, field: keyof TypedAmounts, text: string): void {
+  change(form, { [field]: text }, { active: field, replacing: false });
+}
+
+export function pressKey(form: LossStore, key: string, language: Language): void {
+  const { content, active, replacing } = form.getState();
+  const shown = shownAmounts(content, content.item?.unitCost, language)[active];
+  typeAmount(form, active, afterKey(shown, key, replacing));
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/Notice';
+import { space } from '@/constants/scales';
+
+interface PaneProps {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Keeps the pane mounted, so that it is back at once. */
+  hidden?: boolean;
+}
+
+/** A scrolling body over a pinned footer, set tighter than a page to make room for the keypad. */
+export function Pane({ children, footer, hidden }: PaneProps): ReactElement {
+  return (
+    <View style={hidden ? styles.hidden : styles.pane}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+interface SaveButtonProps {
+  label: string;
+  failure: unknown;
+  onPress: () => void;
+}
+
+export function SaveButton({ label, failure, onPress }: SaveButtonProps): ReactElement {
+  return (
+    <>
+      <ErrorNotice error={failure} />
+      <Button label={label} onPress={onPress} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  hidden: { display: 'none' },
+  body: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.md },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
+});

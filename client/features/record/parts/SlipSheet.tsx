@@ -1,0 +1,49 @@
+import type { Item } from '@retail-loss/domain/schemas/item';
+import type { Slip } from '@retail-loss/domain/slips';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { useFormat } from '@/components/useFormat';
+
+interface SlipSheetProps {
+  item: Item;
+  slip: Slip;
+  /** The amount to save, or null to go back to the form. */
+  onAnswer: (amount: string | null) => void;
+}
+
+export function SlipSheet({ item, slip, onAnswer }: SlipSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { field, entered, usual, offer } = slip;
+  const word = (amount: string): string =>
+    field === 'value' ? format.money(amount) : format.quantity(amount, item.unit);
+  const footer = (
+    <>
+      <Button
+        label={offer ? t('record.slip.use', { amount: word(offer) }) : t('common.keepEditing')}
+        onPress={() => onAnswer(offer)}
+      />
+      <Button
+        variant="secondary"
+        label={t('record.slip.keep', { amount: word(entered) })}
+        onPress={() => onAnswer(entered)}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('record.slip.title', { amount: word(entered) })}
+      footer={footer}
+      onClose={() => onAnswer(null)}
+    >
+      <AppText tone="secondary">
+        {usual
+          ? t(`record.slip.${field}`, { name: item.name, usual: word(usual) })
+          : t('record.slip.large', { name: item.name })}
+      </AppText>
+    </Sheet>
+  );
+}
