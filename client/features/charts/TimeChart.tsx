@@ -9,7 +9,7 @@ import { chartText, longest, tallest, textWidth, type DrawingProps } from './cha
 import { VictoryAxis, VictoryBar, VictoryChart, VictoryLine, VictoryScatter } from './victory';
 
 const FONT_SIZE = typography.caption.fontSize;
-const VALUE_FONT_SIZE = 10;
+const SMALLEST_FONT_SIZE = 10;
 const BAR_SHARE = 0.62;
 const MOST_DOTS = 31;
 
@@ -32,12 +32,15 @@ export function TimeChart({ kind, points, width, height }: DrawingProps): ReactE
   const language = useLanguage();
   const shortAmount = useShortAmount();
 
-  const fitsOverColumns = (texts: string[]): boolean =>
-    kind === 'columns' && textWidth(longest(texts), VALUE_FONT_SIZE) <= width / points.length;
   const amounts = [
     points.map(({ value }) => formatDecimal(value, language)),
     points.map(({ value }) => shortAmount(value)),
-  ].find(fitsOverColumns);
+  ]
+    .flatMap((texts) => [FONT_SIZE, SMALLEST_FONT_SIZE].map((fontSize) => ({ texts, fontSize })))
+    .find(
+      ({ texts, fontSize }) =>
+        kind === 'columns' && textWidth(longest(texts), fontSize) <= width / points.length,
+    );
 
   const top = tallest(points);
   const left = amounts ? 0 : textWidth(shortAmount(top).length, FONT_SIZE) + space.md;
@@ -81,10 +84,13 @@ export function TimeChart({ kind, points, width, height }: DrawingProps): ReactE
           data={data}
           barWidth={Math.min(slot * BAR_SHARE, size.touch)}
           cornerRadius={{ top: Math.min(space.xs, slot / 4) }}
-          labels={amounts}
+          labels={amounts?.texts}
           style={{
             data: { fill: colors.accent },
-            labels: { ...chartText(colors.text, VALUE_FONT_SIZE), padding: space.xs },
+            labels: {
+              ...chartText(colors.text, amounts?.fontSize ?? FONT_SIZE),
+              padding: space.xs,
+            },
           }}
         />
       )}

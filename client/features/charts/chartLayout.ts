@@ -22,6 +22,11 @@ export interface DrawingProps extends ChartSpec {
   height: number;
 }
 
+// SVG text inherits no font, so on the web it names the ones that the app's own text uses.
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  default: 'System',
+});
 const TIME_CHART_HEIGHT = 200;
 const RANK_HEIGHT = 44;
 const PAIRED_RANK_HEIGHT = 56;
@@ -35,8 +40,7 @@ export function chartText(
   fill: string,
   fontSize: number,
 ): { fill: string; fontSize: number; fontFamily: string } {
-  const fontFamily = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
-  return { fill, fontSize, fontFamily };
+  return { fill, fontSize, fontFamily: FONT_FAMILY };
 }
 
 /** SVG text neither wraps nor clips, so its room is worked out from an ample average letter. */

@@ -20,7 +20,7 @@ import {
 import { hasLosses, type PeriodTotals } from '@/db/reports';
 import { Chart } from '@/features/charts/Chart';
 import { PartialHistoryNotice } from '@/features/reports/PartialHistoryNotice';
-import { usePeriodPoint } from '@/features/reports/usePeriodPoint';
+import { usePeriodNames } from '@/features/reports/usePeriodNames';
 import { useReportQuery } from '@/features/reports/useReportQuery';
 import { useSyncStatus } from '@/store/sync';
 import { useCompany, useWorkspace } from '@/store/workspace';
@@ -35,11 +35,11 @@ interface ChartSectionProps {
 }
 
 function ChartSection({ title, kind, unit, rows }: ChartSectionProps): ReactElement {
-  const periodPoint = usePeriodPoint();
+  const namePeriods = usePeriodNames();
   return (
     <Section title={title}>
       <Card>
-        <Chart title={title} kind={kind} points={rows.map((row) => periodPoint(row, unit))} />
+        <Chart title={title} kind={kind} points={namePeriods(rows, unit)} />
       </Card>
     </Section>
   );

@@ -1,22 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconWell, type IconName } from '@/components/Icon';
-import { Column, Grid, Row } from '@/components/Layout';
+import { Column, Grid } from '@/components/Layout';
 import { useFormat } from '@/components/useFormat';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/scales';
 import type { Overview } from '@/db/dashboard';
-import { ChangePill } from '@/features/reports/ChangePill';
+import { useChangeLook } from '@/features/reports/ChangePill';
 
 interface FigureProps {
   icon: IconName;
   tone?: Tone;
   label: string;
   note?: string | undefined;
-  children: ReactNode;
+  children: string;
 }
 
 function Figure({ icon, tone, label, note, children }: FigureProps): ReactElement {
@@ -27,13 +27,11 @@ function Figure({ icon, tone, label, note, children }: FigureProps): ReactElemen
         <AppText variant="small" tone="secondary">
           {label}
         </AppText>
-        {typeof children === 'string' ? (
-          <AppText variant="figure" numberOfLines={3}>
-            {children}
-          </AppText>
-        ) : (
-          <Row>{children}</Row>
-        )}
+
+        <AppText variant="figure" numberOfLines={3}>
+          {children}
+        </AppText>
+
         {note ? (
           <AppText variant="meta" tone="secondary">
             {note}
@@ -48,6 +46,8 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { period, total, previous, critical } = overview;
+  const change = useChangeLook({ current: total.value, previous: previous.value });
+  const comparable = total.count + previous.count > 0;
   const none = t('reports.dashboard.none');
   return (
     <Grid narrow={2} wide={4}>
@@ -60,7 +60,7 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
       </Figure>
       <Figure icon="package" label={t('reports.totalQuantity')}>
         {/* A line may break between two units, but not between a number and its unit. */}
-        {format.quantities(total.quantities).replace(/(\d) /g, '$1\u00a0')}
+        {format.quantities(total.quantities).replace(/(?<!·) /g, '\u00a0')}
       </Figure>
       <Figure
         icon="alert-triangle"
@@ -71,15 +71,12 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
         {critical ? (critical.entry?.name ?? t('reports.unknown')) : none}
       </Figure>
       <Figure
-        icon="activity"
+        icon={change.icon ?? 'activity'}
+        tone={comparable ? change.tone : 'secondary'}
         label={t('reports.change')}
         note={t(`reports.dashboard.versus.${period}`)}
       >
-        {total.count + previous.count > 0 ? (
-          <ChangePill current={total.value} previous={previous.value} />
-        ) : (
-          none
-        )}
+        {comparable ? change.label : none}
       </Figure>
     </Grid>
   );

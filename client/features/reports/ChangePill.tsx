@@ -3,24 +3,34 @@ import { formatDecimal, trimZeros } from '@retail-loss/domain/formatting';
 import { changePercent } from '@retail-loss/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/Icon';
 import { StatusPill } from '@/components/Marks';
+import type { Tone } from '@/constants/colors';
 import { useLanguage } from '@/locales/useLanguage';
 
-/** These are losses, so a rise is red and a fall is green. */
-export function ChangePill({
-  current,
-  previous,
-}: {
+interface Change {
   current: string;
   previous: string;
-}): ReactElement {
+}
+
+/** These are losses, so a rise is red and a fall is green. */
+export function useChangeLook({ current, previous }: Change): {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+} {
   const { t } = useTranslation();
   const language = useLanguage();
   const change = changePercent(current, previous);
-  if (change === null) return <StatusPill tone="warning" label={t('reports.isNew')} />;
+  if (change === null) return { tone: 'warning', label: t('reports.isNew') };
   const label = `${formatDecimal(trimZeros(change), language)}%`;
   const direction = new Exact(change).comparedTo(0);
-  if (direction > 0) return <StatusPill tone="danger" icon="trending-up" label={`+${label}`} />;
-  if (direction < 0) return <StatusPill tone="accent" icon="trending-down" label={label} />;
-  return <StatusPill tone="secondary" label={label} />;
+  if (direction > 0) return { tone: 'danger', icon: 'trending-up', label: `+${label}` };
+  return direction < 0
+    ? { tone: 'accent', icon: 'trending-down', label }
+    : { tone: 'secondary', label };
+}
+
+export function ChangePill(change: Change): ReactElement {
+  return <StatusPill {...useChangeLook(change)} />;
 }

@@ -6,7 +6,7 @@ import type { GroupTotals } from '@/db/reports';
 import type { ChartPoint } from '@/features/charts/chartLayout';
 import { useMemberNames } from '@/features/team/useMemberNames';
 import type { ReportData } from './loadReport';
-import { usePeriodPoint } from './usePeriodPoint';
+import { usePeriodNames } from './usePeriodNames';
 
 export interface ReportLine extends ChartPoint, Totals {
   /** The line's dates, in the period report. */
@@ -27,12 +27,11 @@ export interface Report {
 export function useReport(data: ReportData): Report {
   const { t } = useTranslation();
   const memberName = useMemberNames();
-  const periodPoint = usePeriodPoint();
+  const namePeriods = usePeriodNames();
   const total = addTotals(data.rows);
 
   if (data.type === 'period') {
-    const lines = data.rows.map((row) => ({ ...row, ...periodPoint(row, data.unit) }));
-    return { data, total, subject: t('reports.period'), lines };
+    return { data, total, subject: t('reports.period'), lines: namePeriods(data.rows, data.unit) };
   }
   const nameOf = ({ id, entry }: GroupTotals): string =>
     data.type === 'operator' ? memberName(id) : (entry?.name ?? t('reports.unknown'));

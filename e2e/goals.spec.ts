@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { ok } from '../server/test/support/people';
+import { addMember, buildLoss, pullAll, uploadLosses } from '../server/test/support/shop';
+import {
+  button,
+  expectAccessible,
+  field,
+  goOffline,
+  shown,
+  signInAs,
+  tab,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { recordLoss } from './support/record';
+
+const alertToast = (page: Page) => page.getByRole('status').filter({ hasText: 'reached' });
+const addGoal = (shop) =>
+  ok(shop.admin.post('/goals', { categoryId: shop.category.id, monthlyMax: '1000' }));
+
+/** Returning to the app polls at once, which spares the test the wait for the next poll. */
+const comeBack = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+test('Check 5: Goal alert', async ({ page, shop, openDevice }) => {
+  const manager = await addMember(shop, 'manager');
+  await addGoal(shop);
+  await uploadLosses(shop.admin, buildLoss(shop, { value: '750' }));
+  const till = await openDevice();
+  await Promise.all([signInAs(page, manager), signInAs(till, await addMember(shop, 'operator'))]);
+  await tab(page, 'Dashboard').click();
+  await expect(shown(page, '75%')).toBeVisible();
+
+  async function operatorRecords(value: string, count: number) {
+    await recordLoss(till, { value });
+    await expect.poll(async () => (await pullAll(manager, 'losses')).rows.length).toBe(count);
+    await comeBack(page);
+  }
+  await operatorRecords('60', 2);
+  await expect(alertToast(page)).toContainText(/Dairy reached 80% .* R\$\s810\.00 of R\$\s1,000/);
+  await expect(alertToast(till)).toHaveCount(0);
+  await button(page, 'View').click();
+
+  await operatorRecords('10', 3);
+  await expect(shown(page, '82%')).toBeVisible();
+  await expect(alertToast(page)).toHaveCount(0);
+  expect((await pullAll(manager, 'alerts')).rows).toHaveLength(1);
+});
+
+test('a goal is added, changed, switched off and deleted in Setup', async ({ page, shop }) => {
+  await uploadLosses(shop.admin, buildLoss(shop, { value: '799.99' }));
+  await signInAs(page, shop.admin);
+  await tab(page, 'Setup').click();
+  await button(page, /^Goals/).click();
+  await button(page, 'Add goal').click();
+  await page.getByRole('combobox', { name: 'Category' }).selectOption('Dairy');
+  await field(page, 'Monthly maximum').fill('0');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'The amount must be more than 0.')).toBeVisible();
+  await field(page, 'Monthly maximum').fill('1,000.00');
+  await button(page, 'Save').click();
+  await expect(shown(page, '79%')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Edit the goal for Dairy').click();
+  await field(page, 'Monthly maximum').fill('500');
+  await button(page, 'Save').click();
+  await expect(shown(page, '159%')).toBeVisible();
+  await page.getByRole('switch', { name: 'Goal for Dairy' }).click();
+  await expect(shown(page, /500\.00 a month · Off/)).toBeVisible();
+
+  await button(page, 'Edit the goal for Dairy').click();
+  await button(page, 'Delete goal').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No goals yet')).toBeVisible();
+  await goOffline(page);
+  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await expect(button(page, 'Add goal')).toBeDisabled();
+});
+
+test('the switch turns alerts off, and a refused permission hides it', async ({ page, shop }) => {
+  const notifications = page.getByRole('switch', { name: 'Notifications' });
+  await addGoal(shop);
+  await signInAs(page, shop.admin);
+  await button(page, 'Settings').click();
+  await notifications.uncheck();
+  await uploadLosses(shop.admin, buildLoss(shop, { value: '850' }));
+  await page.goto('/dashboard');
+  await expect(shown(page, '85%')).toBeVisible();
+  await expect(alertToast(page)).toHaveCount(0);
+
+  await button(page, 'Settings').click();
+  await notifications.check();
+  await uploadLosses(shop.admin, buildLoss(shop, { value: '150' }));
+  await page.reload();
+  await expect(alertToast(page)).toContainText('Dairy reached 100%');
+
+  // Granting one permission refuses all the others.
+  await page.context().grantPermissions(['geolocation']);
+  await page.reload();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(notifications).toHaveCount(0);
+});

@@ -1,0 +1,176 @@
+import type { Page } from '@playwright/test';
+import { lossValue } from '@retail-loss/domain/amounts';
+import { DAY, toIso } from '@retail-loss/domain/durations';
+import { momentOf } from '@retail-loss/domain/periods';
+import { eq } from 'drizzle-orm';
+import { readFile } from 'node:fs/promises';
+import { readConvenienceStore, SAMPLES_DIR } from '../client/test/device/support/convenienceStore';
+import { companies } from '../server/src/companies/table';
+import { ok } from '../server/test/support/people';
+import { buildLoss, pullAll, uploadLosses } from '../server/test/support/shop';
+import {
+  button,
+  expectAccessible,
+  goOffline,
+  shown,
+  signInAs,
+  tab,
+  wording,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const lose = (shop, ...rows) =>
+  uploadLosses(shop.admin, ...rows.map((fields) => buildLoss(shop, fields)));
+const figure = (page: Page, name: string) => page.getByRole('group', { name });
+const chartTexts = (page: Page) => page.getByRole('img').locator('svg text');
+const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+async function openReport(page: Page, title: string) {
+  await tab(page, (await wording(page)).common.tabs.reports).click();
+  await button(page, new RegExp(`^${title},`)).click();
+}
+
+async function exportCsv(page: Page) {
+  const download = page.waitForEvent('download');
+  await button(page, (await wording(page)).common.exportCsv).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('Check 6: Critical category', async ({ page, shop }) => {
+  await signInAs(page, shop.admin);
+  await tab(page, 'Dashboard').click();
+  await expect(shown(page, 'No losses yet')).toBeVisible();
+  await expect(button(page, 'Record loss')).toBeVisible();
+
+  const { id: categoryId } = await ok(shop.admin.post('/categories', { name: 'Beverages' }));
+  await lose(shop, { value: '300' }, { value: '500', categoryId, quantity: '2.5', unit: 'kg' });
+  await page.reload();
+  await expect(figure(page, 'Critical category')).toContainText(/BeveragesR\$\s500\.00/);
+  await expect(figure(page, 'Total value')).toContainText('R$ 800.00');
+  await expect(figure(page, 'Total quantity')).toContainText('3 un · 2.5 kg');
+  await expect(shown(page, /^Last synced/)).toBeVisible();
+  await radio(page, 'Quarter').click();
+  await expect(page.getByRole('img', { name: /^Trend this quarter;.*800\.00$/ })).toBeVisible();
+  await expect(chartTexts(page).getByText('800.00')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('Check 7: CSV export, also offline and while expired', async ({ page, shop, server }) => {
+  const [expiration, theft, damage] = (await pullAll(shop.admin, 'reasons')).rows;
+  await lose(
+    shop,
+    { reasonId: expiration.id, value: '13.50' },
+    { reasonId: expiration.id, value: '1221.00' },
+    { reasonId: theft.id, value: '65.40', quantity: '0.35', unit: 'kg' },
+    { reasonId: damage.id, value: '0.10' },
+    { reasonId: damage.id, value: '999', occurredAt: toIso(Date.now() - 40 * DAY) },
+  );
+  await server.services.database.direct
+    .update(companies)
+    .set({ trialEndsAt: toIso(Date.now() - 4 * DAY) })
+    .where(eq(companies.id, shop.company.id));
+  await signInAs(page, shop.admin);
+  await expect(button(page, 'Sync status: Synced')).toBeVisible();
+  await goOffline(page);
+
+  await openReport(page, 'By reason');
+  await expect(chartTexts(page)).toHaveText([
+    ...['Expiration', 'R$ 1,234.50'],
+    ...['Theft', 'R$ 65.40'],
+    ...['Damage', 'R$ 0.10'],
+  ]);
+  await expect(page.getByRole('cell')).toContainText(['1,234.50', '65.40', '0.10']);
+  expect((await exportCsv(page)).split('\r\n')).toEqual([
+    '\ufeffReason,Value (BRL),Share (%),Losses,Quantity (un),Quantity (kg),Quantity (l)',
+    'Expiration,1234.50,95.0,2,6,0,0',
+    'Theft,65.40,5.0,1,0,0.35,0',
+    'Damage,0.10,0.0,1,3,0,0',
+    '',
+  ]);
+  await expectAccessible(page);
+
+  for (const [title, line] of [
+    ['By sector', 'Shop floor,1300.00,100.0,4'],
+    ['By operator', `${shop.admin.email},1300.00,100.0,4`],
+  ]) {
+    await button(page, 'Back').click();
+    await openReport(page, title);
+    expect(await exportCsv(page)).toContain(line);
+  }
+});
+
+test.describe('in Portuguese', () => {
+  test.use({ locale: 'pt-BR' });
+
+  test('the trend shows a fall and "novo", and 150 categories stay legible', async ({
+    page,
+    shop,
+  }) => {
+    const rows = [];
+    for (let number = 1; number < 150; number += 1) {
+      const name = `AÇOUGUE, CARNES MATURADAS E EMBUTIDOS ${number}`;
+      const { id } = await ok(shop.admin.post('/categories', { name }));
+      rows.push({ categoryId: id, value: `${number}`, occurredAt: '2025-07-15T15:00:00Z' });
+    }
+    await lose(
+      shop,
+      ...rows,
+      { value: '1000', occurredAt: '2025-06-15T15:00:00Z' },
+      { value: '875', occurredAt: '2025-07-15T15:00:00Z' },
+    );
+    await signInAs(page, shop.admin);
+    await openReport(page, 'Tendência');
+    await chooseDates(page, '2025-07-01', '2025-07-31');
+
+    await expect(page.getByRole('cell')).toContainText(['-12,5%', 'novo']);
+    await expect(chartTexts(page)).toHaveCount(16);
+    const [name, amount] = await Promise.all(
+      [2, 3].map((position) => chartTexts(page).nth(position).boundingBox()),
+    );
+    expect(name.x + name.width).toBeLessThan(amount.x);
+    await button(page, /^Mostrar mais/).click();
+    await expect(page.getByRole('rowheader')).toHaveCount(150);
+    expect((await exportCsv(page)).split('\r\n').slice(0, 3)).toEqual([
+      '\ufeffCategoria;Atual (BRL);Anterior (BRL);Variação (%)',
+      'Dairy;875,00;1000,00;-12,5',
+      '"AÇOUGUE, CARNES MATURADAS E EMBUTIDOS 149";149,00;0,00;novo',
+    ]);
+  });
+});
+
+async function chooseDates(page: Page, first: string, last: string) {
+  const { range } = (await wording(page)).reports;
+  await button(page, new RegExp(`^${range.title},`)).click();
+  await page.getByLabel(range.firstDay, { exact: true }).fill(first);
+  await page.getByLabel(range.lastDay, { exact: true }).fill(last);
+  await button(page, range.apply).click();
+}
+
+test.describe('on a device in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+  test.skip(!SAMPLES_DIR, 'Needs SAMPLES_DIR');
+
+  test('a real convenience store lost 1,262.53 in July 2025', async ({ page, shop }) => {
+    const store = await readConvenienceStore();
+    const items = new Map();
+    for (const item of store.items) {
+      const fields = { ...item, categoryId: shop.category.id };
+      items.set(item.name, await ok(shop.admin.post('/items', fields)));
+    }
+    const rows = store.losses.map(({ itemName, day, quantity }) => ({
+      itemId: items.get(itemName).id,
+      quantity,
+      value: lossValue(quantity, items.get(itemName).unitCost),
+      // Already the next day in UTC and in Tokyo.
+      occurredAt: toIso(momentOf(day, '22:30', shop.company.timeZone)),
+    }));
+    await lose(shop, ...rows);
+    await signInAs(page, shop.admin);
+    await openReport(page, 'By period');
+    await chooseDates(page, '2025-03-01', '2025-08-31');
+
+    await expect(chartTexts(page).getByText('1,262.53')).toBeVisible();
+    await expect(page.getByRole('row', { name: /^July 2025/ })).toContainText('R$ 1,262.53');
+    expect(await exportCsv(page)).toContain('\r\n2025-07-01,2025-07-31,1262.53,');
+  });
+});
