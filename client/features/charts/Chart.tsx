@@ -1,10 +1,15 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loading } from '@/components/Loaded';
 import { useFormat } from '@/components/useFormat';
 import { chartHeight, type ChartSpec } from './chartLayout';
 
 const Drawing = lazy(() => import('./Drawing'));
+
+/** Fetches the chart library while a screen's sums are still being made. */
+export function usePreloadedCharts(): void {
+  useEffect(() => void Promise.allSettled([import('./Drawing')]), []);
+}
 
 const MOST_SPOKEN = 31;
 

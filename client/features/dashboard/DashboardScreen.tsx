@@ -18,7 +18,7 @@ import {
   type DashboardPeriod,
 } from '@/db/dashboard';
 import { hasLosses, type PeriodTotals } from '@/db/reports';
-import { Chart } from '@/features/charts/Chart';
+import { Chart, usePreloadedCharts } from '@/features/charts/Chart';
 import { PartialHistoryNotice } from '@/features/reports/PartialHistoryNotice';
 import { usePeriodNames } from '@/features/reports/usePeriodNames';
 import { useReportQuery } from '@/features/reports/useReportQuery';
@@ -45,22 +45,14 @@ function ChartSection({ title, kind, unit, rows }: ChartSectionProps): ReactElem
   );
 }
 
-function SixMonths(): ReactElement {
-  const { t } = useTranslation();
-  const title = t('reports.dashboard.sixMonths');
-  return (
-    <Loaded query={useReportQuery(['sixMonths'], loadSixMonths)}>
-      {(rows) => <ChartSection title={title} kind="columns" unit="month" rows={rows} />}
-    </Loaded>
-  );
-}
-
 function Dashboard(): ReactElement {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<DashboardPeriod>('month');
   const query = useReportQuery(['overview', period], (db, present) =>
     loadOverview(db, period, present),
   );
+  const sixMonths = useReportQuery(['sixMonths'], loadSixMonths);
+  usePreloadedCharts();
   return (
     <>
       <SegmentedChoice
@@ -80,7 +72,16 @@ function Dashboard(): ReactElement {
                 unit={overview.trendUnit}
                 rows={overview.trend}
               />
-              <SixMonths />
+              <Loaded query={sixMonths}>
+                {(rows) => (
+                  <ChartSection
+                    title={t('reports.dashboard.sixMonths')}
+                    kind="columns"
+                    unit="month"
+                    rows={rows}
+                  />
+                )}
+              </Loaded>
             </Grid>
             <GoalsSection />
           </>

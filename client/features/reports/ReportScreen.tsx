@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { usePreloadedCharts } from '@/features/charts/Chart';
 import { DeadEnd } from '@/features/shell/DeadEnds';
 import { useLanguage } from '@/locales/useLanguage';
 import { shareFile } from '@/platform/share';
@@ -111,6 +112,7 @@ function ReportOfType({ type }: { type: ReportType }): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit | null>(null);
   const request = { type, dates, unit };
   const query = useReportQuery([request], (db, present) => loadReport(db, request, present));
+  usePreloadedCharts();
   const title = t(`reports.types.${type}.title`);
   if (!query.data) {
     return (
