@@ -8,14 +8,12 @@ export interface Preferences {
   theme: Scheme | 'system';
   language: Language | 'system';
   notifications: boolean;
-  gettingStartedSeen: boolean;
 }
 
 const DEFAULTS: Preferences = {
   theme: 'system',
   language: 'system',
   notifications: true,
-  gettingStartedSeen: false,
 };
 
 /** Kept in plain storage, so it must hold no business data. */

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  BUSINESS_TYPES,
   DEFAULT_CURRENCY,
   newCompanySchema,
   type Company,
@@ -9,23 +8,27 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useRef, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { userApi } from '@/api/client';
 import { Button } from '@/components/Button';
-import { ChipChoice } from '@/components/Choices';
-import { FormField } from '@/components/FormField';
-import { ErrorNotice } from '@/components/Notice';
+import { Column } from '@/components/Layout';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { DeleteAccount } from '@/features/settings/DeleteAccount';
 import { useLanguage } from '@/locales/useLanguage';
-import { refreshAccount } from '@/store/session';
+import { refreshAccount, useSession } from '@/store/session';
+import { CompanyFields } from './CompanyFields';
 import { EntryPage } from './EntryPage';
+import { InviteWaiting } from './InviteWaiting';
+import { SignedInAs } from './SignOut';
 import { useLanding } from './useLanding';
 
 export function CompanySetupScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const landing = useLanding();
+  const account = useSession((session) => session.account);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newCompanySchema),
     defaultValues: {
@@ -35,46 +38,49 @@ export function CompanySetupScreen(): ReactElement {
       timeZone: getCalendars()[0].timeZone ?? undefined,
     },
   });
-  const create = useMutation({
+  const tried = useRef(false);
+  const creating = useMutation({
     mutationFn: async (company: NewCompany) => {
+      // An earlier try may have made the company although its reply was lost.
+      if (tried.current) await refreshAccount();
+      if (useSession.getState().workspace) return;
+      tried.current = true;
       const { data } = await userApi.post<Company>('/companies', { ...company, language });
       await refreshAccount(data.id);
     },
   });
+  const checking = useMutation({ mutationFn: () => refreshAccount() });
 
-  if (landing !== '/company-setup') return <Redirect href={landing} />;
+  if (!account || landing === '/') return <Redirect href={landing} />;
+  const { email } = account.user;
   return (
     <EntryPage icon="briefcase" title={t('auth.company.title')} subtitle={t('auth.company.lead')}>
-      <FormField tall control={control} name="name" icon="home" label={t('auth.company.name')} />
-      <Controller
-        control={control}
-        name="businessType"
-        render={({ field }) => (
-          <ChipChoice
-            label={t('auth.company.businessType')}
-            options={BUSINESS_TYPES.map((value) => ({
-              value,
-              label: t(`auth.businessTypes.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
+      <CompanyFields tall control={control} currencyHint={t('auth.company.currencyHint')} />
+      <ErrorNotice error={creating.error ?? checking.error} />
+      <Column gap="sm">
+        <Button
+          label={t('auth.company.create')}
+          busy={creating.isPending}
+          onPress={() => void handleSubmit((company) => creating.mutate(company))()}
+        />
+        {landing === '/invite' ? (
+          <InviteWaiting />
+        ) : (
+          <>
+            <Button
+              variant="secondary"
+              label={t('auth.company.checkInvites')}
+              busy={checking.isPending}
+              onPress={checking.mutate}
+            />
+            {checking.isSuccess && <Notice text={t('auth.company.noInvite', { email })} />}
+          </>
         )}
-      />
-      <FormField
-        tall
-        control={control}
-        name="currency"
-        icon="dollar-sign"
-        label={t('auth.company.currency')}
-        autoCapitalize="characters"
-      />
-      <ErrorNotice error={create.error} />
-      <Button
-        label={t('auth.company.create')}
-        busy={create.isPending}
-        onPress={() => void handleSubmit((company) => create.mutate(company))()}
-      />
+      </Column>
+      <Column>
+        <SignedInAs email={email} />
+        <DeleteAccount user={account.user} />
+      </Column>
     </EntryPage>
   );
 }

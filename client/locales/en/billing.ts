@@ -38,6 +38,7 @@ export const billing = {
   choose: { monthly: 'Choose monthly', annual: 'Choose annual' },
   discount: '{{percent}}% off',
   currentPlan: 'Your plan',
+  awaited: 'Waiting for payment',
   toPay: 'Invoice to pay',
   toPayText: 'The plan starts once the payment is confirmed.',
   noInstructions: 'Ask whoever hosts this service how to pay, and quote the invoice number.',
@@ -61,6 +62,7 @@ export const billing = {
   cancelText: 'The company becomes read-only on {{date}}.',
   givenUp_one: 'You give up 1 paid day.',
   givenUp_other: 'You give up {{count, number}} paid days.',
+  cancelConfirm: 'Yes, cancel',
   keep: 'Keep it',
   resume: 'Withdraw the cancellation',
 };

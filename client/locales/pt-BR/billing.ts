@@ -42,6 +42,7 @@ export const billing: Messages['billing'] = {
   choose: { monthly: 'Escolher o mensal', annual: 'Escolher o anual' },
   discount: '{{percent}}% de desconto',
   currentPlan: 'Seu plano',
+  awaited: 'Aguardando pagamento',
   toPay: 'Fatura a pagar',
   toPayText: 'O plano começa quando o pagamento for confirmado.',
   noInstructions: 'Pergunte a quem hospeda este serviço como pagar e informe o número da fatura.',
@@ -65,6 +66,7 @@ export const billing: Messages['billing'] = {
   cancelText: 'A empresa fica somente para leitura em {{date}}.',
   givenUp_one: 'Você abre mão de 1 dia pago.',
   givenUp_other: 'Você abre mão de {{count, number}} dias pagos.',
+  cancelConfirm: 'Sim, cancelar',
   keep: 'Manter',
   resume: 'Desfazer o cancelamento',
 };

@@ -1,0 +1,4 @@
+import { guarded } from '@/features/shell/guarded';
+import { TeamScreen } from '@/features/team/TeamScreen';
+
+export default guarded('manageTeam', TeamScreen);

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@retail-loss/domain/schemas/account';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/Notice';
+import { CodeForm, useSendCode } from './CodeForm';
+import { EntryPage } from './EntryPage';
+import { EmailField } from './fields';
+
+interface CodeSignInProps {
+  /** Whatever was typed so far. */
+  email: string;
+  forgot: boolean;
+  onBack: () => void;
+}
+
+export function CodeSignIn({ email, forgot, onBack }: CodeSignInProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email },
+  });
+  const sending = useSendCode();
+  const sentTo = sending.data;
+  const submit = (): void => {
+    if (!sending.isPending) void handleSubmit((request) => sending.mutate(request.email))();
+  };
+  const lead = sentTo
+    ? t('auth.code.sent', { email: sentTo })
+    : t(forgot ? 'auth.code.forgotLead' : 'auth.code.lead');
+  return (
+    <EntryPage icon="mail" title={t('auth.code.title')} subtitle={lead}>
+      {sentTo ? (
+        <CodeForm email={sentTo} forgot={forgot} />
+      ) : (
+        <>
+          <EmailField tall control={control} name="email" onSubmitEditing={submit} />
+          <ErrorNotice error={sending.error} />
+          <Button label={t('auth.code.send')} busy={sending.isPending} onPress={submit} />
+        </>
+      )}
+      <Button variant="plain" label={t('common.back')} onPress={sentTo ? sending.reset : onBack} />
+    </EntryPage>
+  );
+}

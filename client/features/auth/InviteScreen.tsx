@@ -1,0 +1,62 @@
+import type { InvitePreview } from '@retail-loss/domain/schemas/member';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { publicApi } from '@/api/client';
+import { Button } from '@/components/Button';
+import { Loading } from '@/components/Loaded';
+import { ErrorNotice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { useSession } from '@/store/session';
+import { AcceptInvite } from './AcceptInvite';
+import { EntryGate } from './EntryGate';
+import { EntryPage } from './EntryPage';
+import { useLanding } from './useLanding';
+
+function LinkedInvite({ id, token }: { id: string; token: string }): ReactElement {
+  const { t } = useTranslation();
+  const preview = useQuery({
+    queryKey: ['invite', id, token],
+    queryFn: async () => {
+      const path = `/invites/${encodeURIComponent(id)}/preview`;
+      return (await publicApi.post<InvitePreview>(path, { token })).data;
+    },
+    gcTime: 0,
+    refetchOnReconnect: false,
+  });
+  if (preview.data) {
+    return (
+      <EntryGate invite={preview.data}>
+        <AcceptInvite id={id} token={token} {...preview.data} />
+      </EntryGate>
+    );
+  }
+  if (!preview.isError) {
+    return (
+      <Page surface="card">
+        <Loading />
+      </Page>
+    );
+  }
+  return (
+    <EntryPage icon="link" title={t('auth.invite.unusable')} subtitle={t('auth.invite.askAgain')}>
+      <ErrorNotice error={preview.error} />
+      <Button label={t('common.retry')} onPress={() => void preview.refetch()} />
+      <Button variant="plain" label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+    </EntryPage>
+  );
+}
+
+/** Opens the invite that a link names, or else the first that waits for this account. */
+export function InviteScreen(): ReactElement {
+  const { id, token } = useLocalSearchParams<{ id?: string; token?: string }>();
+  const landing = useLanding();
+  const waiting = useSession(({ account }) => account?.invites[0]);
+  if (id && token) return <LinkedInvite id={id} token={token} />;
+  return (
+    <EntryGate>
+      {waiting ? <AcceptInvite key={waiting.id} {...waiting} /> : <Redirect href={landing} />}
+    </EntryGate>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonProps } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { Column } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
+import { countUnsent, signOut } from '@/store/session';
+
+/** Asks first when something on the device has not been sent. */
+export function SignOutButton(look: Pick<ButtonProps, 'variant' | 'icon'>): ReactElement {
+  const { t } = useTranslation();
+  const leaving = useMutation({
+    mutationFn: async () => {
+      const count = await countUnsent();
+      const question = {
+        title: t('auth.signOut.unsentTitle', { count }),
+        text: t('auth.signOut.unsentText'),
+        confirmLabel: t('auth.signOut.anyway'),
+        destructive: true,
+      };
+      if (count === 0 || (await confirm(question))) await signOut();
+    },
+  });
+  return (
+    <>
+      <ErrorNotice error={leaving.error} />
+      <Button
+        {...look}
+        label={t('auth.signOut.action')}
+        busy={leaving.isPending}
+        onPress={leaving.mutate}
+      />
+    </>
+  );
+}
+
+/** The way out of a screen that comes before a company is open. */
+export function SignedInAs({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <AppText variant="meta" tone="secondary" centered>
+        {t('auth.signedInAs', { email })}
+      </AppText>
+      <SignOutButton variant="plain" />
+    </Column>
+  );
+}

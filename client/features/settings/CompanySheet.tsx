@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newCompanySchema, type NewCompany } from '@retail-loss/domain/schemas/company';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '@/components/FormField';
+import { CompanyFields } from '@/features/auth/CompanyFields';
+import { refreshAccount } from '@/store/session';
+import { useSetupEdit } from '@/store/setupEdit';
+import { useCompany } from '@/store/workspace';
+import { FormSheet } from './FormSheet';
+
+export function CompanySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, businessType, currency, timeZone } = useCompany();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(newCompanySchema),
+    defaultValues: { name, businessType, currency, timeZone },
+  });
+  const saving = useSetupEdit(async (api, details: NewCompany) => {
+    await api.patch(`/companies/${id}`, details);
+    await refreshAccount();
+  });
+  return (
+    <FormSheet
+      title={t('settings.companyDetails')}
+      changed={formState.isDirty}
+      saving={saving}
+      onSubmit={() =>
+        void handleSubmit((details) => saving.mutate(details, { onSuccess: onClose }))()
+      }
+      onClose={onClose}
+    >
+      <CompanyFields control={control} currencyHint={t('settings.currencyWarning')} />
+      <FormField
+        control={control}
+        name="timeZone"
+        icon="globe"
+        label={t('auth.company.timeZone')}
+        hint={t('auth.company.timeZoneHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}

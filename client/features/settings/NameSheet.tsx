@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { profileSchema, type User } from '@retail-loss/domain/schemas/account';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '@/components/FormField';
+import { refreshAccount } from '@/store/session';
+import { useSetupEdit } from '@/store/setupEdit';
+import { FormSheet } from './FormSheet';
+
+export function NameSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { name: user.name ?? '' },
+  });
+  const saving = useSetupEdit(async (api, profile: object) => {
+    await api.patch('/me', profile);
+    await refreshAccount();
+  });
+  const submit = (): void =>
+    void handleSubmit((profile) => saving.mutate(profile, { onSuccess: onClose }))();
+  return (
+    <FormSheet
+      title={t('settings.name')}
+      changed={formState.isDirty}
+      saving={saving}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormField
+        autoFocus
+        control={control}
+        name="name"
+        label={t('common.fields.name')}
+        hint={t('settings.nameText')}
+        autoComplete="name"
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { INVITE_LIFE, type Member } from '@retail-loss/domain/schemas/member';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/components/useFormat';
+import { space } from '@/constants/scales';
+import { useWorkspace } from '@/store/workspace';
+import { Avatar } from './Avatar';
+
+interface MemberRowProps {
+  member: Member;
+  onPress: () => void;
+}
+
+export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { userId, clock } = useWorkspace();
+  const invited = member.status === 'invited';
+  const lapsed = invited && clock.now() >= Date.parse(member.invitedAt) + INVITE_LIFE;
+  const name = member.name ?? member.email ?? '';
+  const details = [
+    t(`common.roles.${member.role}`),
+    member.userId === userId && t('team.you'),
+    invited &&
+      t(lapsed ? 'team.lapsed' : 'team.invitedOn', {
+        date: format.date(member.invitedAt, 'shortDay'),
+      }),
+    member.name && member.email,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable label={`${name}, ${details}`} onPress={() => onPress()} style={styles.row}>
+      <Row gap="md">
+        <Avatar name={name} />
+        <Column grow gap="xxs">
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="meta" tone={lapsed ? 'warning' : 'secondary'}>
+            {details}
+          </AppText>
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,48 @@
+import type { Invite, Member } from '@retail-loss/domain/schemas/member';
+import type { Page } from '@retail-loss/domain/schemas/sync';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Loaded } from '@/components/Loaded';
+import { Sheet } from '@/components/Sheet';
+import { useWorkspace } from '@/store/workspace';
+import { InviteLink } from './InviteLink';
+import { RemoveButton } from './RemoveButton';
+
+interface PendingSheetProps {
+  member: Member;
+  onInviteAgain: () => void;
+  onClose: () => void;
+}
+
+export function PendingSheet({ member, onInviteAgain, onClose }: PendingSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useWorkspace();
+  // A link is a secret, so it is asked for each time and never stored on the device.
+  const invite = useQuery({
+    queryKey: ['inviteLink', member.id],
+    queryFn: async () => {
+      const { data: page } = await api.get<Page<Invite>>('/invites');
+      return page.data.find(({ id }) => id === member.id) ?? null;
+    },
+    gcTime: 0,
+  });
+  return (
+    <Sheet title={t('team.linkTitle')} onClose={onClose} footer={<RemoveButton member={member} />}>
+      <Loaded query={invite}>
+        {(open) =>
+          open ? (
+            <InviteLink invite={open} />
+          ) : (
+            <>
+              <AppText tone="secondary">{t('team.lapsedText', { email: member.email })}</AppText>
+              <Button label={t('team.inviteAgain')} onPress={onInviteAgain} />
+            </>
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
