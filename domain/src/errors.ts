@@ -53,6 +53,7 @@ export const ERRORS = {
   occurred_in_future: [422, 'The loss is dated later than it was recorded.'],
   too_many_attempts: [429, 'Too many tries. Wait a few minutes.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
+  mail_failed: [503, 'The mail could not be sent. Check the address and try again.'],
   unavailable: [503, 'The server is not ready. Try again.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 

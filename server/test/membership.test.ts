@@ -2,7 +2,7 @@ import { DAY } from '@retail-loss/domain/durations';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { users } from '../src/db/schema';
-import { ok, signUp } from './support/people';
+import { call, newEmail, ok, signUp } from './support/people';
 import { addMember, createShop, pullAll } from './support/shop';
 import { startServer, testClock } from './support/testServer';
 
@@ -109,4 +109,38 @@ test('of two administrators who demote each other at once, one stays', async () 
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
   const { rows } = await pullAll(admin, 'members');
   expect(rows.map(({ role }) => role).sort()).toEqual(['admin', 'manager']);
+});
+
+test('an open invite keeps its link, which shows what it is for to whoever holds it', async () => {
+  const email = newEmail();
+  const { id, token, link } = await ok(invite({ email: ` ${email.toUpperCase()} ` }));
+  await ok(admin.patch(`/members/${id}`, { role: 'operator' }));
+  expect((await ok(admin.get('/invites'))).data).toMatchObject([{ id, link }]);
+  const preview = (body) => call(server, 'POST', `/invites/${id}/preview`, { body });
+  expect(await ok(preview({ token }))).toEqual({
+    email,
+    companyName: 'Corner Market',
+    role: 'operator',
+  });
+  expect((await preview({ token: 'guess' })).code).toBe('invite_invalid');
+
+  await ok(admin.delete(`/invites/${id}`));
+  await ok(invite({ email }));
+  expect((await preview({ token })).code).toBe('invite_invalid');
+});
+
+test('declining needs the same proof as accepting, and ends the invite', async () => {
+  const person = await signUp(server);
+  const sent = await ok(invite(person));
+  const path = `/invites/${sent.id}/decline`;
+  expect((await person.post(path)).code).toBe('proof_required');
+  await ok(person.post(path, { token: sent.token }));
+  expect((await accept(person, sent)).code).toBe('invite_invalid');
+  expect(await ok(person.get('/me'))).toMatchObject({ invites: [], memberships: [] });
+});
+
+test('revoking an invite that was just accepted removes nobody', async () => {
+  const person = await addMember(shop, 'operator');
+  expect((await admin.delete(`/invites/${person.memberId}`)).code).toBe('invite_invalid');
+  expect((await person.get('/sync/state')).status).toBe(200);
 });

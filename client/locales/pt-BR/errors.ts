@@ -54,5 +54,6 @@ export const errors: Messages['errors'] = {
   occurred_in_future: 'A data da perda é posterior ao registro.',
   too_many_attempts: 'Muitas tentativas. Aguarde alguns minutos.',
   internal: 'Algo deu errado no servidor. Tente de novo.',
+  mail_failed: 'Não foi possível enviar o e-mail. Confira o endereço e tente de novo.',
   unavailable: 'O servidor não está pronto. Tente de novo.',
 };

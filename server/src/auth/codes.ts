@@ -3,6 +3,7 @@ import { Refusal } from '@retail-loss/domain/errors';
 import type { Language } from '@retail-loss/domain/languages';
 import { CODE_DIGITS, type CodeGrant } from '@retail-loss/domain/schemas/account';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import { randomInt, randomUUID } from 'node:crypto';
 import { onlyRow, type Queries } from '../db/database';
 import { CODE_MAIL } from '../mail/messages';
@@ -27,8 +28,8 @@ function hashCode({ signingKey }: Services, { email, code }: CodeProof): string 
 /** Never looks the address up, so neither the reply nor its timing tells whether it is known. */
 export async function sendCode(
   services: Services,
-  email: string,
-  language: Language,
+  { email, language }: { email: string; language: Language },
+  log: FastifyBaseLogger,
 ): Promise<void> {
   await countAttempt(services, 'codeRequest', email);
   const { direct } = services.database;
@@ -44,7 +45,11 @@ export async function sendCode(
     .insert(loginCodes)
     .values({ email, ...fresh })
     .onConflictDoUpdate({ target: loginCodes.email, set: fresh });
-  await services.mailer.send({ to: email, ...CODE_MAIL[language](code) });
+  await services.mailer.send({ to: email, ...CODE_MAIL[language](code) }).catch((error: Error) => {
+    // A mail server's answer may quote the mail.
+    log.error(`A code was not mailed: ${error.message.replaceAll(code, '…')}`);
+    throw new Refusal('mail_failed');
+  });
 }
 
 /** Takes a try before comparing, so that parallel guesses share the code's five. */

@@ -37,12 +37,9 @@ export function authRoutes(api: Api): void {
       config: PUBLIC,
       schema: { summary: 'Mail a code', body: codeRequestSchema, response: { 200: z.object({}) } },
     },
-    async ({ body, headers }) => {
-      await sendCode(
-        services,
-        body.email,
-        body.language ?? languageFor(headers['accept-language']),
-      );
+    async ({ body, headers, log }) => {
+      const language = body.language ?? languageFor(headers['accept-language']);
+      await sendCode(services, { ...body, language }, log);
       return {};
     },
   );

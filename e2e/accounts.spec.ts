@@ -1,0 +1,168 @@
+import { codeIn, otherCode, takeMail } from '../server/test/support/mail';
+import { call, newEmail, ok, PASSWORD, signIn } from '../server/test/support/people';
+import { addMember, createShop } from '../server/test/support/shop';
+import { button, expectAccessible, field, shown, signInAs, tab } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+async function signUpAs(page, email) {
+  await page.goto('/');
+  await button(page, 'Create an account').click();
+  await field(page, 'Email').fill(email);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+}
+
+async function enterCode(page, code) {
+  await field(page, 'Code').fill(code);
+  await button(page, 'Continue').click();
+}
+
+async function askForCode(page, server, email) {
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  return codeIn(await takeMail(server, email));
+}
+
+test('Check 1: Empty start', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByLabel('Email')).toHaveCount(1);
+  await expect(page.getByLabel('Password')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toHaveCount(1);
+  await expectAccessible(page);
+
+  await signUpAs(page, newEmail());
+  for (const step of [1, 2, 3]) {
+    await expect(shown(page, `Step ${step} of 4`)).toBeInViewport({ ratio: 1 });
+    await button(page, 'Next').click();
+  }
+  await button(page, 'Get started').click();
+  await field(page, 'Company name').fill('Padaria Sol');
+  await page.getByRole('radio', { name: 'Bakery' }).click();
+  await button(page, 'Create company').click();
+
+  await expect(shown(page, '7 days left')).toBeVisible();
+  await tab(page, 'Dashboard').click();
+  await expect(shown(page, 'No losses yet')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'No losses yet')).toBeVisible();
+});
+
+test("an invite's link survives signing up, and a removal signs the member out", async ({
+  page,
+  shop,
+  openDevice,
+}) => {
+  const email = newEmail();
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signInAs(page, shop.admin);
+  await page.goto('/setup/team');
+  await button(page, 'Invite someone').click();
+  await field(page, 'Email').fill(email);
+  await button(page, 'Send invite').click();
+  await expect(button(page, 'Copy link')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, new RegExp(`^${email}, Operator`)).click();
+  await button(page, 'Copy link').click();
+  await expect(button(page, 'Link copied')).toBeVisible();
+  await expectAccessible(page);
+
+  const phone = await openDevice();
+  await phone.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(field(phone, 'Email')).toHaveValue(email);
+  await phone.getByLabel('Password').fill(PASSWORD);
+  await button(phone, 'Create account').click();
+  await button(phone, 'Skip').click();
+  await expect(phone.getByRole('heading', { name: 'Corner Market' })).toBeVisible();
+  await button(phone, 'Accept invite').click();
+  await expect(button(phone, 'Record loss')).toBeVisible();
+  for (const path of ['/setup/team', '/setup/subscription', '/setup/receipts/INV-1']) {
+    await phone.goto(path);
+    await expect(shown(phone, 'Not available to you')).toBeVisible();
+  }
+
+  await page.reload();
+  await button(page, `${email}, Operator`).click();
+  await page.getByRole('radio', { name: 'Manager' }).click();
+  await button(page, 'Save').click();
+  await button(page, `${email}, Manager`).click();
+  await button(page, 'Remove from the team').click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, 'Just you so far')).toBeVisible();
+  await phone.reload();
+  await expect(button(phone, 'Sign in')).toBeVisible();
+});
+
+test('without its link, an invite names the company only after a code', async ({
+  page,
+  shop,
+  server,
+}) => {
+  const email = newEmail();
+  await ok(shop.admin.post('/invites', { email, role: 'manager' }));
+  await signUpAs(page, email);
+  await button(page, 'Skip').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  const code = await askForCode(page, server, email);
+  await enterCode(page, otherCode(code));
+  await expect(shown(page, 'The code is wrong')).toBeVisible();
+  await expect(shown(page, 'Corner Market')).toHaveCount(0);
+  await enterCode(page, code);
+
+  await page.getByLabel('New password').fill('a new password');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Corner Market' })).toBeVisible();
+  await expect(shown(page, 'Manager')).toBeVisible();
+  await button(page, 'Decline').click();
+  await button(page, 'Decline invite').click();
+  await expect(field(page, 'Company name')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect((await signIn(server, email, 'a new password')).email).toBe(email);
+});
+
+test('a forgotten password leads back in, and Settings changes and deletes the account', async ({
+  page,
+  shop,
+  server,
+}) => {
+  const other = await createShop(server, { name: 'Second Shop' });
+  const { email } = await addMember(other, 'operator', await addMember(shop, 'admin'));
+  await page.goto('/');
+  await field(page, 'Email').fill(email);
+  await button(page, 'Forgot it?').click();
+  await enterCode(page, await askForCode(page, server, email));
+  await page.getByLabel('New password').fill('a new password');
+  await button(page, 'Save').click();
+
+  await button(page, 'Settings').click();
+  await button(page, /^Display name/).click();
+  await field(page, 'Name').fill('Ana Lima');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Display name, Ana Lima')).toBeVisible();
+  await button(page, /^Company details/).click();
+  await field(page, 'Time zone').fill('America/Manaus');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Company details.*Manaus/)).toBeVisible();
+  await button(page, /^Getting started/).click();
+  await button(page, 'Skip').click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Português' }).click();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Escuro' })).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'English' }).click();
+
+  await button(page, /^Switch company/).click();
+  await button(page, 'Second Shop, Operator').click();
+  await expect(button(page, 'Record loss')).toBeVisible();
+  await expect(shown(page, 'Second Shop')).toBeVisible();
+  await expect(tab(page, 'Setup')).toHaveCount(0);
+
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  await field(page, 'Type your email to confirm').fill(email);
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  const body = { email, password: 'a new password' };
+  expect((await call(server, 'POST', '/auth/login', { body })).status).toBe(401);
+});
