@@ -67,8 +67,13 @@ test("an invite's link survives signing up, and a removal signs the member out",
   await expectAccessible(page);
 
   const phone = await openDevice();
+  await signUpAs(phone, newEmail());
+  await expect(button(phone, 'Skip')).toBeVisible();
   await phone.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(shown(phone, `This invite is for ${email}`)).toBeVisible();
+  await button(phone, 'Sign out').click();
   await expect(field(phone, 'Email')).toHaveValue(email);
+  await phone.reload();
   await phone.getByLabel('Password').fill(PASSWORD);
   await button(phone, 'Create account').click();
   await button(phone, 'Skip').click();

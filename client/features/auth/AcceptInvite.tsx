@@ -12,6 +12,7 @@ import { ErrorNotice, Notice } from '@/components/Notice';
 import { InfoRow, RowGroup } from '@/components/Rows';
 import { refreshAccount, useSession } from '@/store/session';
 import { CodeForm, useSendCode } from './CodeForm';
+import { useHeldLink } from './entry';
 import { EntryPage } from './EntryPage';
 import { SignedInAs } from './SignOut';
 
@@ -97,7 +98,8 @@ export function AcceptInvite(invite: OpenInvite): ReactElement | null {
   const user = useSession(({ account }) => account?.user);
   const elsewhere = useSession(({ workspace }) => (workspace ? '/' : '/company-setup'));
   if (!user) return null;
-  const { companyName, role, email = user.email } = invite;
+  const { id, token, companyName, role, email = user.email } = invite;
+  const holdLink = (): void => useHeldLink.setState({ link: token ? { id, token } : null });
   const lead = companyName
     ? t('auth.invite.linkLead', { company: companyName })
     : t('auth.invite.unproven');
@@ -113,7 +115,7 @@ export function AcceptInvite(invite: OpenInvite): ReactElement | null {
         label={t('auth.notNow')}
         onPress={() => router.dismissTo(elsewhere)}
       />
-      <SignedInAs email={user.email} />
+      <SignedInAs email={user.email} onLeave={holdLink} />
     </EntryPage>
   );
 }

@@ -81,7 +81,7 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.card },
   step: { justifyContent: 'center', gap: space.md, maxHeight: '100%' },
-  image: { flex: undefined, paddingBottom: space.md },
+  image: { flexBasis: 'auto', flexShrink: 0, paddingBottom: space.md },
   mark: { padding: space.xxl, borderRadius: radius.pill, backgroundColor: colors.outline },
   text: { maxWidth: size.formColumn, paddingHorizontal: space.xl },
   controls: { width: '100%', maxWidth: size.formColumn, alignSelf: 'center', padding: space.lg },

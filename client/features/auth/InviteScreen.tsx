@@ -1,7 +1,7 @@
 import type { InvitePreview } from '@retail-loss/domain/schemas/member';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publicApi } from '@/api/client';
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { useSession } from '@/store/session';
 import { AcceptInvite } from './AcceptInvite';
+import { useHeldLink } from './entry';
 import { EntryGate } from './EntryGate';
 import { EntryPage } from './EntryPage';
 import { useLanding } from './useLanding';
@@ -25,6 +26,7 @@ function LinkedInvite({ id, token }: { id: string; token: string }): ReactElemen
     gcTime: 0,
     refetchOnReconnect: false,
   });
+  useEffect(() => useHeldLink.setState({ link: null }), []);
   if (preview.data) {
     return (
       <EntryGate invite={preview.data}>

@@ -8,8 +8,15 @@ import { Column } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { countUnsent, signOut } from '@/store/session';
 
+interface Leaving {
+  onLeave?: () => void;
+}
+
 /** Asks first when something on the device has not been sent. */
-export function SignOutButton(look: Pick<ButtonProps, 'variant' | 'icon'>): ReactElement {
+export function SignOutButton({
+  onLeave,
+  ...look
+}: Leaving & Pick<ButtonProps, 'variant' | 'icon'>): ReactElement {
   const { t } = useTranslation();
   const leaving = useMutation({
     mutationFn: async () => {
@@ -20,7 +27,9 @@ export function SignOutButton(look: Pick<ButtonProps, 'variant' | 'icon'>): Reac
         confirmLabel: t('auth.signOut.anyway'),
         destructive: true,
       };
-      if (count === 0 || (await confirm(question))) await signOut();
+      if (count > 0 && !(await confirm(question))) return;
+      onLeave?.();
+      await signOut();
     },
   });
   return (
@@ -37,14 +46,14 @@ export function SignOutButton(look: Pick<ButtonProps, 'variant' | 'icon'>): Reac
 }
 
 /** The way out of a screen that comes before a company is open. */
-export function SignedInAs({ email }: { email: string }): ReactElement {
+export function SignedInAs({ email, onLeave }: Leaving & { email: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <Column>
       <AppText variant="meta" tone="secondary" centered>
         {t('auth.signedInAs', { email })}
       </AppText>
-      <SignOutButton variant="plain" />
+      <SignOutButton variant="plain" onLeave={onLeave} />
     </Column>
   );
 }

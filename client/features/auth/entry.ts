@@ -20,3 +20,8 @@ export function enter(grant: Grant, steps: Partial<EntrySteps>): Promise<void> {
   useEntrySteps.setState({ ...NONE, ...steps });
   return startSession(grant);
 }
+
+/** An invite's link, held while someone signs out to answer it from the right account. */
+export const useHeldLink = create<{ link: { id: string; token: string } | null }>(() => ({
+  link: null,
+}));
