@@ -27,13 +27,13 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
   const isLast = current === STEPS.length - 1;
 
   const pages = STEPS.map(({ step, icon }, index) => ({
-    image: (
-      <View style={styles.mark}>
-        <Icon name={icon} tone="accent" size={size.heroIcon} />
-      </View>
-    ),
+    // The swiper's box for an image collapses on the web, so the picture goes with the title.
+    image: <View />,
     title: (
       <Column gap="sm" style={styles.text}>
+        <View style={styles.mark}>
+          <Icon name={icon} tone="accent" size={size.heroIcon} />
+        </View>
         <AppText variant="control" tone="accent" centered>
           {t('auth.welcome.step', { step: index + 1, total: STEPS.length })}
         </AppText>
@@ -81,8 +81,14 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.card },
   step: { justifyContent: 'center', gap: space.md, maxHeight: '100%' },
-  image: { flexBasis: 'auto', flexShrink: 0, paddingBottom: space.md },
-  mark: { padding: space.xxl, borderRadius: radius.pill, backgroundColor: colors.outline },
+  image: { display: 'none' },
+  mark: {
+    alignSelf: 'center',
+    marginBottom: space.lg,
+    padding: space.xxl,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
   text: { maxWidth: size.formColumn, paddingHorizontal: space.xl },
   controls: { width: '100%', maxWidth: size.formColumn, alignSelf: 'center', padding: space.lg },
   dots: { justifyContent: 'center', marginBottom: space.lg },

@@ -28,6 +28,10 @@ export function Plans({ status, awaited }: PlansProps): ReactElement {
     showToast({ text: t('billing.opened') });
   });
   const percent = annualDiscount(status.prices);
+  const actionFor = (plan: Plan): string => {
+    if (plan === awaited) return t('billing.awaited');
+    return t(plan === status.plan ? 'billing.renew' : `billing.choose.${plan}`);
+  };
   return (
     <Section title={t('billing.plans')}>
       <ErrorNotice error={choosing.error} />
@@ -53,7 +57,7 @@ export function Plans({ status, awaited }: PlansProps): ReactElement {
               </Column>
               <EditButton
                 variant={plan === 'annual' && !awaited ? 'primary' : 'secondary'}
-                label={t(plan === awaited ? 'billing.awaited' : `billing.choose.${plan}`)}
+                label={actionFor(plan)}
                 disabled={plan === awaited || choosing.isPending}
                 busy={choosing.isPending && choosing.variables === plan}
                 onPress={() => choosing.mutate(plan)}

@@ -38,6 +38,7 @@ export const billing = {
   choose: { monthly: 'Choose monthly', annual: 'Choose annual' },
   discount: '{{percent}}% off',
   currentPlan: 'Your plan',
+  renew: 'Renew now',
   awaited: 'Waiting for payment',
   toPay: 'Invoice to pay',
   toPayText: 'The plan starts once the payment is confirmed.',

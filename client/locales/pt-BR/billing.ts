@@ -42,6 +42,7 @@ export const billing: Messages['billing'] = {
   choose: { monthly: 'Escolher o mensal', annual: 'Escolher o anual' },
   discount: '{{percent}}% de desconto',
   currentPlan: 'Seu plano',
+  renew: 'Renovar agora',
   awaited: 'Aguardando pagamento',
   toPay: 'Fatura a pagar',
   toPayText: 'O plano começa quando o pagamento for confirmado.',
