@@ -8,7 +8,10 @@ import type { ListenForScanner, ScannerHost } from './scannerKeys.types';
 // React Native hears keys only through a focused text input. So every field watches for a burst,
 // and a hidden one takes the focus whenever no other has it.
 
-const useListener = create<{ onScan: ((code: string) => void) | null; blurs: number }>(() => ({
+type OnScan = (code: string) => void;
+type Timer = ReturnType<typeof setTimeout>;
+
+const useListener = create<{ onScan: OnScan | null; blurs: number }>(() => ({
   onScan: null,
   blurs: 0,
 }));
@@ -18,20 +21,16 @@ export const listenForScanner: ListenForScanner = (onScan) => {
   return () => useListener.setState((state) => (state.onScan === onScan ? { onScan: null } : {}));
 };
 
-/** What `after` has in place of the text that it doesn't share with `before` at either end. */
-function insertedText(before: string, after: string, start: number): string {
-  const kept = [...Array(before.length - start + 1).keys()]
-    .map((replaced) => before.slice(start + replaced))
-    .find((tail) => after.length >= start + tail.length && after.endsWith(tail));
-  return after.slice(start, after.length - (kept?.length ?? 0));
+function noteBlur(): void {
+  useListener.setState(({ blurs }) => ({ blurs: blurs + 1 }));
 }
 
 interface Burst {
-  before: string;
-  /** Where the caret stood when the burst began. */
-  start: number;
+  /** How many characters of the field's earlier text stand before the burst, and after it. */
+  head: number;
+  tail: number;
   typed: string;
-  pause: ReturnType<typeof setTimeout>;
+  pause: Timer;
 }
 
 /** A field that tells its owner of typed text only once it is known not to be a scan. */
@@ -40,43 +39,50 @@ function WatchedInput(props: ComponentProps<InputComponent>): ReactElement {
   const onScan = useListener((state) => state.onScan);
   const [shown, setShown] = useState<string | null>(null);
   const burst = useRef<Burst | null>(null);
-  const caret = useRef(value.length);
+  const restingSelection = useRef({ start: Infinity, end: Infinity });
+  // A field that leaves the screen gives up the focus without a blur.
+  useEffect(() => noteBlur, []);
   if (!onScan) return <TextInput {...props} />;
 
   const settle = (): boolean => {
     if (!burst.current) return false;
-    const { before, start, typed, pause } = burst.current;
+    const { head, tail, typed, pause } = burst.current;
     clearTimeout(pause);
     burst.current = null;
     setShown(null);
-    const code = insertedText(before, typed, start).trim();
+    const code = typed.slice(head, typed.length - tail).trim();
     const scanned = looksScanned(code);
     if (scanned) onScan(code);
-    else onChangeText?.(typed);
+    else onChangeText?.(typed.slice(0, props.maxLength));
     return scanned;
+  };
+
+  const extendBurst = (typed: string): void => {
+    const { start, end } = restingSelection.current;
+    const around = { head: Math.min(start, value.length), tail: Math.max(0, value.length - end) };
+    clearTimeout(burst.current?.pause);
+    const pause = setTimeout(settle, SCANNER_KEY_GAP);
+    burst.current = { ...(burst.current ?? around), typed, pause };
+    setShown(typed);
   };
 
   return (
     <TextInput
       {...props}
+      // A scan can be longer than the field allows, so the limit applies only after it.
+      maxLength={undefined}
       value={shown ?? value}
-      onChangeText={(typed) => {
-        clearTimeout(burst.current?.pause);
-        const began = burst.current ?? {
-          before: value,
-          start: Math.min(caret.current, value.length),
-        };
-        burst.current = { ...began, typed, pause: setTimeout(settle, SCANNER_KEY_GAP) };
-        setShown(typed);
-      }}
+      onChangeText={extendBurst}
       onSubmitEditing={(event) => settle() || onSubmitEditing?.(event)}
       onSelectionChange={(event) => {
-        caret.current = event.nativeEvent.selection.start;
+        // The caret may be reported before the key that moved it.
+        const { selection } = event.nativeEvent;
+        setTimeout(() => (restingSelection.current = selection), SCANNER_KEY_GAP);
         onSelectionChange?.(event);
       }}
       onBlur={(event) => {
         settle();
-        useListener.setState(({ blurs }) => ({ blurs: blurs + 1 }));
+        noteBlur();
         onBlur?.(event);
       }}
     />
