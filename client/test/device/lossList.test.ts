@@ -25,8 +25,8 @@ let server;
 beforeAll(async () => (server = await startServer({ clock })));
 afterAll(() => server.stop());
 
-const viewerOf = ({ workspace, state }) => ({
-  actor: { userId: workspace.userId, role: state.standing.role },
+const viewerOf = ({ workspace }, role = 'admin') => ({
+  actor: { userId: workspace.userId, role },
   now: workspace.clock.now(),
   timeZone: TIME_ZONE,
 });
@@ -94,7 +94,7 @@ describe('a month of losses', () => {
 
   test('each filter narrows the list, and they combine', async () => {
     expect(await values(phone, { reason: theft.id })).toEqual(['3.00', '2.00']);
-    expect(await values(phone, { operator: operator.user.id })).toEqual(['6.00']);
+    expect(await values(phone, { operator: operator.userId })).toEqual(['6.00']);
     expect(await values(phone, { dates: 'lastMonth' })).toEqual(['2.00']);
     expect(await values(phone, { reason: theft.id, sector: bakery.id })).toEqual(['3.00']);
     expect(await values(phone, { sector: bakery.id, dates: 'lastMonth' })).toEqual([]);
@@ -169,7 +169,7 @@ test('an operator sees a loss for 24 hours, and for as long as its photo is unse
   const photos = [{ bytes: await buildImage(), type: 'image/jpeg' }];
   const unsent = await phone.record(shop, { photos });
   const seen = (id, later) => {
-    const { actor, now } = viewerOf(phone);
+    const { actor, now } = viewerOf(phone, 'operator');
     return phone.read((db) => findListedLoss(db, { actor, now: now + later }, id));
   };
   expect(await seen(sent.id, 0)).toMatchObject({ itemName: 'Milk', status: 'synced' });

@@ -1,0 +1,104 @@
+import { readFile, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+import { ok } from '../server/test/support/people';
+import { button, expectAccessible, field, goOffline, shown, signInAs } from './support/actions';
+import { LAUNCH_OPTIONS } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+const MILK = '7891000100103';
+const CHEESE_LABEL = '2010085025049';
+const CAMERA_FILE = join(tmpdir(), `retail-loss-camera-${process.pid}.mjpeg`);
+
+test.use({
+  permissions: ['camera'],
+  launchOptions: {
+    ...LAUNCH_OPTIONS,
+    args: [...LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${CAMERA_FILE}`],
+  },
+});
+
+test.beforeAll(async () => {
+  const writer = createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm');
+  prepareZXingModule({ overrides: { wasmBinary: await readFile(writer) } });
+  const { image } = await writeBarcode(MILK, { format: 'EAN13', scale: 4 });
+  await sharp(await image.arrayBuffer())
+    .resize(640, 480, { fit: 'contain', background: 'white' })
+    .toColourspace('srgb')
+    .jpeg({ quality: 95 })
+    .toFile(CAMERA_FILE);
+});
+test.afterAll(() => rm(CAMERA_FILE));
+
+test.beforeEach(async ({ shop: { admin, item, category } }) => {
+  await ok(admin.patch(`/items/${item.id}`, { barcodes: [MILK] }));
+  const cheese = { name: 'Cheese', sku: '010085', unit: 'kg', unitCost: '12.19' };
+  await ok(admin.post('/items', { ...cheese, categoryId: category.id }));
+});
+
+/** Sends the keys without waiting for the page, as a scanner does. */
+async function scan(page, code: string) {
+  const session = await page.context().newCDPSession(page);
+  const timestamp = Date.now() / 1000;
+  const presses = [...code, 'Enter'].flatMap((key) =>
+    ['keyDown', 'keyUp'].map((type) => ({ type, key, timestamp, text: key.replace('Enter', '\r') })),
+  );
+  await Promise.all(presses.map((press) => session.send('Input.dispatchKeyEvent', press)));
+}
+
+test('the camera reads a barcode with the network off, once a scan', async ({ page, shop }) => {
+  await signInAs(page, shop.admin);
+  await expect(button(page, 'Sync status: Synced')).toBeVisible();
+  await goOffline(page);
+  await page.goto('/losses/new');
+  await button(page, 'Scan barcode').click();
+  await expect(field(page, 'Quantity')).toHaveValue('1');
+  await expect(field(page, 'Value')).toHaveValue('4.50');
+  await button(page, 'Scan barcode').click();
+  await expect(field(page, 'Quantity')).toHaveValue('2');
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('a manager picks a layout, and a typing scanner fills the form', async ({ page, shop }) => {
+  await signInAs(page, shop.admin);
+  await expect(button(page, 'Sync status: Synced')).toBeVisible();
+  await page.goto('/setup/scale-labels');
+  await expect(field(page, 'Label barcode')).toBeVisible();
+  await scan(page, MILK);
+  await expect(shown(page, /A scale label has 13 digits/)).toBeVisible();
+  await scan(page, CHEESE_LABEL);
+  await expect(shown(page, 'This label does not fit')).toBeVisible();
+  await page.getByRole('radio', { name: /^6-digit.*Cheese \(SKU 10085\), 2\.504 kg$/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Layout saved')).toBeVisible();
+
+  await page.goto('/losses/new');
+  await field(page, 'Search items').focus();
+  await scan(page, MILK);
+  await expect(field(page, 'Quantity')).toHaveValue('1');
+  // No key of a scan reaches the focused field or button, its Enter included.
+  for (const [focused, quantity] of [
+    [field(page, 'Quantity'), '2'],
+    [field(page, 'Value'), '3'],
+    [button(page, 'Save'), '4'],
+  ] as const) {
+    await focused.focus();
+    await scan(page, MILK);
+    await expect(field(page, 'Quantity')).toHaveValue(quantity);
+  }
+  await expect(field(page, 'Value')).toHaveValue('18.00');
+
+  await field(page, 'Quantity').selectText();
+  await page.keyboard.type('12');
+  await expect(field(page, 'Value')).toHaveValue('54.00');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Search items')).toHaveValue('');
+
+  await scan(page, CHEESE_LABEL);
+  await expect(field(page, 'Quantity')).toHaveValue('2.504');
+  await expect(field(page, 'Value')).toHaveValue('30.52');
+});
