@@ -22,7 +22,10 @@ async function filterBy(page, filter: string, option: string) {
 }
 
 test('Check 4: Operator limits', async ({ page, shop }) => {
-  const [operator, colleague] = [await addMember(shop, 'operator'), await addMember(shop, 'operator')];
+  const [operator, colleague] = [
+    await addMember(shop, 'operator'),
+    await addMember(shop, 'operator'),
+  ];
   const recordedAt = (age: number, value: string) =>
     buildLoss(shop, { value, occurredAt: ago(age), updatedAt: ago(age) });
   const theirs = recordedAt(MINUTE, '99.00');

@@ -42,7 +42,8 @@ test('photos leave upright, reduced and without their location', async ({ page, 
     const sent = (globalThis.sentPhotos = []);
     const send = XMLHttpRequest.prototype.send;
     XMLHttpRequest.prototype.send = function (body) {
-      if (body instanceof FormData) this.addEventListener('load', () => sent.push(body.get('file')));
+      if (body instanceof FormData)
+        this.addEventListener('load', () => sent.push(body.get('file')));
       send.call(this, body);
     };
   });
@@ -83,7 +84,9 @@ test('photos leave upright, reduced and without their location', async ({ page, 
   await expect(whole).toHaveJSProperty('naturalHeight', 1600);
 
   const sent = await page.evaluate(() =>
-    Promise.all(globalThis.sentPhotos.map(async (file) => new Uint8Array(await file.arrayBuffer()))),
+    Promise.all(
+      globalThis.sentPhotos.map(async (file) => new Uint8Array(await file.arrayBuffer())),
+    ),
   );
   const [turned, taken, small] = await Promise.all(sent.map((bytes) => sharp(bytes).metadata()));
   expect(turned).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });

@@ -26,7 +26,8 @@ test.beforeAll(async () => {
   prepareZXingModule({ overrides: { wasmBinary: await readFile(writer) } });
   const { image } = await writeBarcode(MILK, { format: 'EAN13', scale: 4 });
   await sharp(await image.arrayBuffer())
-    .resize(640, 480, { fit: 'contain', background: 'white' })
+    .resize(400, 240, { fit: 'contain', background: 'white' })
+    .extend({ left: 440, right: 440, top: 360, bottom: 360, background: 'white' })
     .toColourspace('srgb')
     .jpeg({ quality: 95 })
     .toFile(CAMERA_FILE);
@@ -44,7 +45,12 @@ async function scan(page, code: string) {
   const session = await page.context().newCDPSession(page);
   const timestamp = Date.now() / 1000;
   const presses = [...code, 'Enter'].flatMap((key) =>
-    ['keyDown', 'keyUp'].map((type) => ({ type, key, timestamp, text: key.replace('Enter', '\r') })),
+    ['keyDown', 'keyUp'].map((type) => ({
+      type,
+      key,
+      timestamp,
+      text: key.replace('Enter', '\r'),
+    })),
   );
   await Promise.all(presses.map((press) => session.send('Input.dispatchKeyEvent', press)));
 }

@@ -8,7 +8,17 @@ const detector = new BarcodeDetector({
   formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'itf', 'code_128', 'code_39', 'data_matrix'],
 });
 
+/** The share of the picture's height, around its middle, in which codes are read. */
+const AIMED_HEIGHT = 0.5;
+
+/** Reads only where the user aims, which is quicker and never takes a code that is off screen. */
 export async function readBarcode(video: HTMLVideoElement): Promise<string | undefined> {
-  const [found] = await detector.detect(video);
+  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
+  if (!videoWidth || !clientWidth || !clientHeight) return undefined;
+  const scale = Math.min(videoWidth / clientWidth, videoHeight / clientHeight);
+  const [width, height] = [clientWidth * scale, clientHeight * scale * AIMED_HEIGHT];
+  const [left, top] = [(videoWidth - width) / 2, (videoHeight - height) / 2];
+  const aimed = await createImageBitmap(video, left, top, width, height);
+  const [found] = await detector.detect(aimed).finally(() => aimed.close());
   return found?.rawValue;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { lossValue } from '../src/amounts';
-import { readGs1, withoutSymbology } from '../src/barcodes';
+import { otherUpcForm, readGs1, withoutSymbology } from '../src/barcodes';
 import { barcodeKey, skuKey } from '../src/itemCodes';
 import { quantityOnLabel, readScaleLabel, skusForItemCode } from '../src/scaleLabels';
 import { looksScanned } from '../src/typedScans';
@@ -13,6 +13,20 @@ test('codes compare as GTIN-14, and SKUs keep their leading zeros', () => {
   expect(barcodeKey('884912129741')).toBe(barcodeKey('0884912129741'));
   expect(skuKey('0123')).not.toBe(skuKey('123'));
 });
+
+test.each([
+  ['04252614', '042100005264'],
+  ['01234531', '012300000451'],
+  ['01234543', '012340000053'],
+  ['01234565', '012345000065'],
+])('the UPC-E %s is the UPC-A %s', (short, long) => {
+  expect([short, long, `0${long}`].map(otherUpcForm)).toEqual([long, short, short]);
+});
+
+test.each(['04252615', '036000291452', '7891000100103', '96385074'])(
+  '%s has no other UPC form',
+  (code) => expect(otherUpcForm(code)).toBeNull(),
+);
 
 describe('GS1', () => {
   test.each([

@@ -12,6 +12,7 @@ import { useCan, useCompany } from '@/store/workspace';
 import { FirstSteps } from './FirstSteps';
 import { RecentLosses } from './RecentLosses';
 import { RecordButton } from './RecordButton';
+import { Shortcuts } from './Shortcuts';
 import { TodayCard } from './TodayCard';
 
 export function HomeScreen(): ReactElement {
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
           <WaitingDrafts />
           {setsUp && <FirstSteps />}
           <TodayCard />
+          {wide && <Shortcuts />}
         </Column>
         <Column style={wide && styles.recent}>
           <RecentLosses />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
-import { Row } from '@/components/Layout';
+import { Row, useIsWide } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
@@ -14,6 +14,7 @@ import { useWorkspace } from '@/store/workspace';
 
 export function LossActions({ id, mayDelete }: { id: string; mayDelete: boolean }): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const workspace = useWorkspace();
   const deletion = useMutation({
     mutationFn: () => deleteLosses(workspace, [id]),
@@ -36,7 +37,7 @@ export function LossActions({ id, mayDelete }: { id: string; mayDelete: boolean 
   return (
     <>
       <ErrorNotice error={deletion.error} />
-      <Row wrap>
+      <Row wrap style={wide && styles.toEnd}>
         {mayDelete && (
           <Button
             variant="danger"
@@ -49,11 +50,11 @@ export function LossActions({ id, mayDelete }: { id: string; mayDelete: boolean 
           icon="repeat"
           label={t('losses.detail.again')}
           onPress={() => router.push(`/losses/new?again=${id}`)}
-          style={styles.main}
+          style={!wide && styles.main}
         />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });
+const styles = StyleSheet.create({ main: { flexGrow: 1 }, toEnd: { justifyContent: 'flex-end' } });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { Column } from '@/components/Layout';
+import { Column, Grid, useIsWide } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -41,18 +41,29 @@ async function readDetail(db: Db, scope: LossScope, id: string): Promise<Detail 
 
 function DetailBody({ loss, photos, problems }: Detail): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
+  const history = (
+    <Section title={t('losses.history.title')}>
+      <LossHistory loss={loss} />
+    </Section>
+  );
   return (
     <Column gap="lg">
       {loss.deleted && <Notice tone="warning" icon="trash-2" text={t('losses.detail.isDeleted')} />}
       {problems.map((problem) => (
         <ProblemCard key={problem.id} problem={problem} />
       ))}
-      <LossSummary loss={loss} />
-      {photos.length > 0 && <LossPhotos photos={photos} />}
-      <LossFields loss={loss} />
-      <Section title={t('losses.history.title')}>
-        <LossHistory loss={loss} />
-      </Section>
+      <Grid>
+        <Column gap="md">
+          <LossSummary loss={loss} />
+          {photos.length > 0 && <LossPhotos photos={photos} />}
+          {wide && history}
+        </Column>
+        <Column gap="lg">
+          <LossFields loss={loss} />
+          {!wide && history}
+        </Column>
+      </Grid>
     </Column>
   );
 }
@@ -91,6 +102,7 @@ export function LossDetailScreen(): ReactElement {
   return (
     <Screen
       title={t('losses.detail.title')}
+      width={useIsWide() ? 'wideColumn' : 'column'}
       action={edit}
       footer={loss && <LossActions id={id} mayDelete={may('delete')} />}
     >

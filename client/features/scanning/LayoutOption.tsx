@@ -56,7 +56,7 @@ export function LayoutOption({
 }
 
 const useStyles = themedStyles((colors) => ({
-  option: { flexDirection: 'row', gap: space.md },
+  option: { flexDirection: 'row', gap: space.md, borderColor: colors.line },
   chosen: { borderColor: colors.accent, backgroundColor: colors.well },
   reading: { marginTop: space.xs },
 }));

@@ -1,4 +1,4 @@
-import { readGs1, withoutSymbology } from '@retail-loss/domain/barcodes';
+import { otherUpcForm, readGs1, withoutSymbology } from '@retail-loss/domain/barcodes';
 import {
   quantityFromWeight,
   quantityOnLabel,
@@ -16,6 +16,11 @@ export type ScanResult =
   /** What a new item needs, so that the same scan finds it. */
   | { item: null; prefill: { barcode?: string; sku?: string } };
 
+async function findByEitherForm(db: Db, code: string): Promise<Item | null> {
+  const other = otherUpcForm(code);
+  return (await findItemByCode(db, code)) ?? (other ? findItemByCode(db, other) : null);
+}
+
 export async function resolveScan(
   db: Db,
   scan: string,
@@ -23,7 +28,7 @@ export async function resolveScan(
 ): Promise<ScanResult> {
   const code = withoutSymbology(scan);
   // This comes first, since some ordinary barcodes start with 2.
-  const exact = await findItemByCode(db, code);
+  const exact = await findByEitherForm(db, code);
   if (exact) return { item: exact, quantity: null };
 
   const gs1 = readGs1(code);

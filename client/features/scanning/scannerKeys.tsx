@@ -18,7 +18,7 @@ const useListener = create<{ onScan: OnScan | null; blurs: number }>(() => ({
 
 export const listenForScanner: ListenForScanner = (onScan) => {
   useListener.setState({ onScan });
-  return () => useListener.setState((state) => (state.onScan === onScan ? { onScan: null } : {}));
+  return () => useListener.setState({ onScan: null });
 };
 
 function noteBlur(): void {

@@ -13,7 +13,7 @@ const ITEMS = [
   { name: 'Tomato', sku: '2' },
   { name: 'Steak', sku: '123', salePrice: '39.92' },
   { name: 'Ribs', sku: '124' },
-  { name: 'Gum', unit: 'un', barcodes: ['00000125'] },
+  { name: 'Gum', unit: 'un', barcodes: ['00000125', '04252614'] },
 ];
 
 let server, phone;
@@ -31,6 +31,7 @@ test.each([
   ['884912129741', null, ['Cereal', null]],
   ['0884912129741', null, ['Cereal', null]],
   [']E00884912129741', null, ['Cereal', null]],
+  ['0042100005264', null, ['Gum', null]],
   ['0010085', null, ['Cheese', null]],
   ['10085', null, { barcode: '10085' }],
   [']C101078910001001033103001250', null, ['Ham', '1.250']],
