@@ -46,7 +46,7 @@ test('Check 4: Operator limits', async ({ page, shop }) => {
   await page.goto(`/losses/${theirs.id}`);
   await expect(shown(page, 'Loss not found')).toBeVisible();
   await page.goto(`/losses/edit/${theirs.id}`);
-  await expect(shown(page, 'This is no longer on this device.')).toBeVisible();
+  await expect(shown(page, 'This loss can’t be changed')).toBeVisible();
   const { rejected } = await uploadLosses(operator, { ...theirs, value: '1', updatedAt: ago(0) });
   expect(rejected).toMatchObject([{ id: theirs.id, status: 403, code: 'not_own_loss' }]);
 });

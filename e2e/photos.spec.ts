@@ -10,6 +10,13 @@ async function chooseFile(page, buffer: Buffer, mimeType = 'image/jpeg') {
   await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
 }
 
+async function uploadedFile(request) {
+  const form = await new Response(request.postDataBuffer(), {
+    headers: request.headers(),
+  }).formData();
+  return (form.get('file') as File).arrayBuffer();
+}
+
 /** 4000 × 3000 with its left half red, and tagged to be turned clockwise, as a phone would. */
 async function sidewaysPhoto() {
   const red = { create: { width: 2000, height: 3000, channels: 3, background: 'red' } } as const;
@@ -38,14 +45,9 @@ test('Check 10: Camera denied', async ({ page, shop }) => {
 test('photos leave upright, reduced and without their location', async ({ page, shop }) => {
   await page.context().grantPermissions(['camera']);
   // What the app sends is read here, since the server redraws each photo again.
-  await page.addInitScript(() => {
-    const sent = (globalThis.sentPhotos = []);
-    const send = XMLHttpRequest.prototype.send;
-    XMLHttpRequest.prototype.send = function (body) {
-      if (body instanceof FormData)
-        this.addEventListener('load', () => sent.push(body.get('file')));
-      send.call(this, body);
-    };
+  const uploads = [];
+  page.on('requestfinished', (request) => {
+    if (request.url().endsWith('/api/photos')) uploads.push(request);
   });
   await signInAs(page, shop.admin);
   await chooseItem(page);
@@ -83,11 +85,7 @@ test('photos leave upright, reduced and without their location', async ({ page, 
   const whole = page.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 3' });
   await expect(whole).toHaveJSProperty('naturalHeight', 1600);
 
-  const sent = await page.evaluate(() =>
-    Promise.all(
-      globalThis.sentPhotos.map(async (file) => new Uint8Array(await file.arrayBuffer())),
-    ),
-  );
+  const sent = await Promise.all(uploads.map(uploadedFile));
   const [turned, taken, small] = await Promise.all(sent.map((bytes) => sharp(bytes).metadata()));
   expect(turned).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
   expect(turned.exif).toBeUndefined();

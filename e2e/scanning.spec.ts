@@ -98,6 +98,7 @@ test('a manager picks a layout, and a typing scanner fills the form', async ({ p
   }
   await expect(field(page, 'Value')).toHaveValue('18.00');
 
+  await page.getByRole('radio', { name: 'Damage' }).click();
   await field(page, 'Quantity').selectText();
   await page.keyboard.type('12');
   await expect(field(page, 'Value')).toHaveValue('54.00');

@@ -47,8 +47,9 @@ function DetailBody({ loss, photos, problems }: Detail): ReactElement {
       <LossHistory loss={loss} />
     </Section>
   );
+  // Without photos nothing else here takes the focus, which a keyboard needs in order to scroll.
   return (
-    <Column gap="lg">
+    <Column gap="lg" tabIndex={0}>
       {loss.deleted && <Notice tone="warning" icon="trash-2" text={t('losses.detail.isDeleted')} />}
       {problems.map((problem) => (
         <ProblemCard key={problem.id} problem={problem} />

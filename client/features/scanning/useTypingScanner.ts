@@ -19,8 +19,8 @@ function addListener(onScan: OnScan): () => void {
 }
 
 /** Hears a USB or Bluetooth scanner while this screen is in front, whatever has the focus. */
-export function useTypingScanner(onScan: OnScan): void {
-  const inFront = useIsFocused();
+export function useTypingScanner(onScan: OnScan, enabled = true): void {
+  const listening = useIsFocused() && enabled;
   const report = useEffectEvent(onScan);
-  useEffect(() => (inFront ? addListener((code) => report(code)) : undefined), [inFront]);
+  useEffect(() => (listening ? addListener((code) => report(code)) : undefined), [listening]);
 }
