@@ -14,10 +14,9 @@ import { Sheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { EntryField } from '@/features/lists/EntryField';
 import { useLanguage } from '@/locales/useLanguage';
-import { useOnline } from '@/store/sync';
 import { BarcodesField } from './BarcodesField';
 import { MoneyField } from './MoneyField';
-import { OfflineNotice } from './OfflineNotice';
+import { EditingNotice, useCanEditNow } from './EditingNotice';
 import { takenCode, useSaveItem } from './useSaveItem';
 
 interface ItemSheetProps {
@@ -32,7 +31,7 @@ interface ItemSheetProps {
 export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const online = useOnline();
+  const editable = useCanEditNow();
   const { barcode, ...named } = initial;
   const form = useForm({
     resolver: zodResolver(itemFormSchema(language)),
@@ -55,9 +54,9 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
 
   const footer = (
     <>
-      <OfflineNotice />
-      {online && !takenCode(save.error) && <ErrorNotice error={save.error} />}
-      <Button label={t('common.save')} busy={save.isPending} disabled={!online} onPress={submit} />
+      <EditingNotice />
+      {editable && !takenCode(save.error) && <ErrorNotice error={save.error} />}
+      <Button label={t('common.save')} busy={save.isPending} disabled={!editable} onPress={submit} />
     </>
   );
   return (
@@ -105,7 +104,7 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
           variant={item.archived ? 'secondary' : 'danger'}
           icon={item.archived ? 'rotate-ccw' : 'archive'}
           label={t(item.archived ? 'common.restore' : 'common.archive')}
-          disabled={!online || save.isPending}
+          disabled={!editable || save.isPending}
           onPress={() => submit({ archived: !item.archived })}
         />
       )}

@@ -10,8 +10,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { showToast } from '@/components/toast';
 import { EntryPickerSheet } from '@/features/lists/EntryPickerSheet';
 import { useSetupEdit } from '@/store/setupEdit';
-import { useOnline } from '@/store/sync';
-import { OfflineNotice } from './OfflineNotice';
+import { EditingNotice, useCanEditNow } from './EditingNotice';
 
 interface SelectionBarProps {
   ids: string[];
@@ -28,7 +27,7 @@ export function SelectionBar({
   onDone,
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const editable = useCanEditNow();
   const [moving, setMoving] = useState(false);
   const edit = useSetupEdit(async (api, change: Omit<ItemsChange, 'ids'>) => {
     for (let start = 0; start < ids.length; start += LIMITS.rowsPerPage) {
@@ -45,7 +44,7 @@ export function SelectionBar({
         onDone();
       },
     });
-  const disabled = !online || ids.length === 0 || edit.isPending;
+  const disabled = !editable || ids.length === 0 || edit.isPending;
 
   return (
     <>
@@ -55,8 +54,8 @@ export function SelectionBar({
         </AppText>
         <Button variant="plain" label={t('catalogue.selectAll')} onPress={onSelectAll} />
       </Row>
-      <OfflineNotice />
-      {online && <ErrorNotice error={edit.error} />}
+      <EditingNotice />
+      {editable && <ErrorNotice error={edit.error} />}
       <Row>
         <Button
           variant="secondary"

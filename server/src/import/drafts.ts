@@ -80,7 +80,8 @@ function readDraft(line: Line, file: Conventions, notes: Notes): Draft | void {
   const warn: Warn = (code, value) => notes.warn(line, code, value);
   const name = textOf(cells.name);
   const label = cells.sku && name ? '' : name || textOf(cells.sku);
-  if (TOTAL.test(label) && !cells.barcodes) return warn('total_skipped', label);
+  const describesItem = cells.barcodes ?? cells.unit ?? cells.category;
+  if (TOTAL.test(label) && !describesItem) return warn('total_skipped', label);
   const fault = faultIn(line);
   if (fault) return notes.refuse(line, fault);
   const cost = readMoneyCell(cells.unitCost, file.unitCost, warn);

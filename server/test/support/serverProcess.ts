@@ -23,6 +23,7 @@ export async function spawnServer(env: Record<string, string>) {
   });
   return {
     url,
+    pid: child.pid,
     output: () => output,
     /** Gives the exit code, which is null after SIGKILL. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -7,8 +7,7 @@ import { IconWell } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { goBack, Screen } from '@/components/Screen';
-import { useOnline } from '@/store/sync';
-import { OfflineNotice } from '../OfflineNotice';
+import { EditingNotice, useCanEditNow } from '../EditingNotice';
 import { ColumnsStep, isAnswered } from './ColumnsStep';
 import { Failure, Introduction, Working } from './ImportParts';
 import { Counts, FirstRows, Remarks } from './Outcome';
@@ -17,7 +16,7 @@ import { useImport } from './useImport';
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const editable = useCanEditNow();
   const { step, progress, error, ...flow } = useImport();
 
   const page = (body: ReactNode, next: ButtonProps, onBack = goBack): ReactElement => (
@@ -31,7 +30,7 @@ export function ImportScreen(): ReactElement {
           <IconButton
             icon="file-plus"
             label={t('catalogue.import.pick.another')}
-            disabled={!online || !!progress}
+            disabled={!editable || !!progress}
             onPress={flow.pick}
           />
         )
@@ -41,7 +40,7 @@ export function ImportScreen(): ReactElement {
           <Working {...progress} />
         ) : (
           <>
-            {step.name !== 'done' && <OfflineNotice />}
+            {step.name !== 'done' && <EditingNotice />}
             <Failure error={error} />
             <Button {...next} />
           </>
@@ -54,7 +53,7 @@ export function ImportScreen(): ReactElement {
 
   if (step.name === 'pick') {
     const label = t('catalogue.import.pick.choose');
-    return page(<Introduction />, { label, icon: 'upload', disabled: !online, onPress: flow.pick });
+    return page(<Introduction />, { label, icon: 'upload', disabled: !editable, onPress: flow.pick });
   }
 
   const { draft } = step;
@@ -80,7 +79,7 @@ export function ImportScreen(): ReactElement {
       </>,
       {
         label: t('catalogue.import.columns.next'),
-        disabled: !online || !isAnswered(draft),
+        disabled: !editable || !isAnswered(draft),
         onPress: () => flow.preview(draft),
       },
     );
@@ -100,7 +99,7 @@ export function ImportScreen(): ReactElement {
     previewing && count > 0
       ? {
           label: t('catalogue.import.preview.confirm', { count }),
-          disabled: !online,
+          disabled: !editable,
           onPress: () => flow.confirm(draft),
         }
       : {

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
+import { useIsExpired } from '@/features/billing/useIsExpired';
+import { useOnline } from '@/store/sync';
+
+export function useCanEditNow(): boolean {
+  const expired = useIsExpired();
+  return useOnline() && !expired;
+}
+
+/** Says why the catalogue can't be changed now, when it can't. */
+export function EditingNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (useIsExpired()) return <ExpiredNotice />;
+  return online ? null : <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />;
+}
