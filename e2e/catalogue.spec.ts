@@ -9,7 +9,9 @@ import { expect, test } from './support/fixtures';
 async function chooseFile(page: Page, content: string | Buffer, label = 'Choose a file') {
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).click();
-  await (await chooser).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 async function downloadedBy(page: Page, label: string | RegExp) {
@@ -20,7 +22,11 @@ async function downloadedBy(page: Page, label: string | RegExp) {
 
 const picker = (page: Page, name: string) => page.getByRole('combobox', { name, exact: true });
 
-test('a supermarket’s file goes through the screens, and its items are found offline on a second device', async ({ page, shop, openDevice }) => {
+test('a supermarket’s file goes through the screens, and its items are found offline on a second device', async ({
+  page,
+  shop,
+  openDevice,
+}) => {
   test.skip(!hasSamples, 'Set SAMPLES_DIR to the folder of real shops’ files.');
   await signInAs(page, shop.admin);
   await page.goto('/setup/items/import');
@@ -41,7 +47,10 @@ test('a supermarket’s file goes through the screens, and its items are found o
   await expect(button(second, /^SUCO YOKI MARACUJA 300G/)).toBeVisible();
 });
 
-test('the import asks what a file does not say, and hands back the refused rows', async ({ page, shop }) => {
+test('the import asks what a file does not say, and hands back the refused rows', async ({
+  page,
+  shop,
+}) => {
   await signInAs(page, shop.admin);
   await page.goto('/setup/items/import');
   await chooseFile(page, '%PDF-1.7\n1 0 obj\n');
@@ -52,7 +61,7 @@ test('the import asks what a file does not say, and hands back the refused rows'
   await picker(page, 'Name').selectOption('Flavour');
   await picker(page, 'Category for rows without one').selectOption({ label: 'Dairy' });
   await button(page, 'Preview').click();
-  await page.getByRole('radio', { name: 'The point marks decimals' }).click();
+  await page.getByRole('radio', { name: /^R\$\s1\.25$/ }).click();
   await expectAccessible(page);
   await button(page, 'Preview').click();
   await expect(shown(page, /R\$\s1\.25/)).toBeVisible();

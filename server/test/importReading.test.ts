@@ -50,6 +50,7 @@ describe('a file as people save it', () => {
       'empty rows': `${lines(';').join('\n \n;;;;\n')}\n\n`,
       'a header on each page': `${clean}\n${lines(';')[0]}`,
       'a total': `${clean}\n;Total geral;;1218.30;`,
+      'a total under every column': `${clean}\nTotal;;;1218.30;`,
       'capital headers': clean.replace(/.*/, (header) => header.toUpperCase()),
       'reais with commas': clean.replace('9.8', 'R$\u00a09,80').replace('1204.5', 'R$ 1.204,50'),
       'a workbook with a cover sheet': buildWorkbook(
@@ -65,6 +66,11 @@ describe('a file as people save it', () => {
     const text = `Name\n${'Plain white rice from the south, five kilograms\n'.repeat(5000)}Pão`;
     expect((await read(Buffer.from(text))).of('name').at(-1)).toBe('Pão');
     expect((await read(iconv.encode(text, 'cp1252'))).of('name').at(-1)).toBe('Pão');
+  });
+
+  test('a workbook’s other sheet of items is named in a warning', async () => {
+    const file = await read(buildWorkbook([['Name'], ['Tea']], [['Notes'], ['None']], rows));
+    expect(file).toMatchObject({ items: expected, warnings: [[1, 'sheet_skipped']] });
   });
 
   test('rows are numbered as a spreadsheet shows them', async () => {
@@ -295,6 +301,18 @@ test('a useless barcode is dropped with a warning, and its item stays', async ()
     ['7891234567895'],
     ['40123455', '96385074'],
   ]);
+});
+
+test('a SKU keeps its digits, or is left out with a warning when they are gone', async () => {
+  const file = await column('SKU', ['0071', '72.0', '1.134E+03', '1.13E+03', '12E4', 'S/N']);
+  expect(file.of('sku')).toEqual(['0071', '72', '1134', undefined, '12E4', undefined]);
+  expect(file.warnings).toEqual([[5, 'sku_ruined']]);
+});
+
+test('a product called "Total" is kept, and a last row of sums is not', async () => {
+  const file = await read('Name,SKU,Cost\nTotal,1,2\nTea,2,3\nTotal,3,5');
+  expect(file.of('sku')).toEqual(['1', '2']);
+  expect(file.warnings).toEqual([[4, 'total_skipped']]);
 });
 
 test('a unit is read in any spelling, and a size is not taken for one', async () => {

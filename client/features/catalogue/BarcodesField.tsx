@@ -58,17 +58,19 @@ export function BarcodesField({
         )}
         <ScanButton onScan={(scan) => startAnother(productCode(scan))} />
       </Row>
-      <Row wrap>
-        {earlier.map((code) => (
-          <Chip
-            key={code}
-            label={code}
-            spokenLabel={t('catalogue.form.removeBarcode', { code })}
-            trailingIcon="x"
-            onPress={() => setEarlier(earlier.filter((other) => other !== code))}
-          />
-        ))}
-      </Row>
+      {earlier.length > 0 && (
+        <Row wrap>
+          {earlier.map((code) => (
+            <Chip
+              key={code}
+              label={code}
+              spokenLabel={t('catalogue.form.removeBarcode', { code })}
+              trailingIcon="x"
+              onPress={() => setEarlier(earlier.filter((other) => other !== code))}
+            />
+          ))}
+        </Row>
+      )}
     </FieldFrame>
   );
 }

@@ -15,5 +15,7 @@ export function EditingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   if (useIsExpired()) return <ExpiredNotice />;
-  return online ? null : <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />;
+  return online ? null : (
+    <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />
+  );
 }

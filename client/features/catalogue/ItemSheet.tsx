@@ -56,7 +56,12 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
     <>
       <EditingNotice />
       {editable && !takenCode(save.error) && <ErrorNotice error={save.error} />}
-      <Button label={t('common.save')} busy={save.isPending} disabled={!editable} onPress={submit} />
+      <Button
+        label={t('common.save')}
+        busy={save.isPending}
+        disabled={!editable}
+        onPress={submit}
+      />
     </>
   );
   return (

@@ -6,12 +6,13 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { Loaded } from '@/components/Loaded';
+import { Loaded, Loading } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { countItems } from '@/db/items';
 import { useTypingScanner } from '@/features/scanning/useTypingScanner';
 import { useLocalQuery } from '@/store/localQuery';
+import { useSyncStatus } from '@/store/sync';
 import { FilesSheet, openImport } from './FilesSheet';
 import { ItemFilters } from './ItemFilters';
 import { ItemList } from './ItemList';
@@ -25,6 +26,8 @@ export function ItemsScreen(): ReactElement {
   const list = useItemList();
   const { filter, selection } = list;
   const total = useLocalQuery(['itemCount'], ['items'], countItems).data;
+  const arriving = useSyncStatus(({ firstSync }) => firstSync?.stage === 'catalogue');
+  const empty = total === 0 && !arriving;
   const [editing, setEditing] = useState<Item | 'new' | null>(null);
   const [filesOpen, setFilesOpen] = useState(false);
   useTypingScanner((scan) => list.setFilter({ ...filter, text: productCode(scan) }), !editing);
@@ -44,7 +47,9 @@ export function ItemsScreen(): ReactElement {
       onDone={() => list.setSelection(null)}
     />
   );
-  const noMatch = (
+  const noMatch = arriving ? (
+    <Loading />
+  ) : (
     <EmptyState
       icon="search"
       title={t('catalogue.noMatch.title')}
@@ -52,57 +57,60 @@ export function ItemsScreen(): ReactElement {
     />
   );
 
+  // The sheets stand outside the screen, whose body is rebuilt when the first item arrives.
   return (
-    <Screen
-      title={t('catalogue.title')}
-      scroll={total === 0}
-      action={
-        <IconButton
-          icon="more-vertical"
-          label={t('catalogue.files.title')}
-          onPress={() => setFilesOpen(true)}
-        />
-      }
-      footer={footer}
-      floating={!selection && total !== 0 && <AddButton {...add} />}
-    >
-      {total === 0 ? (
-        <EmptyState
-          icon="package"
-          title={t('catalogue.empty.title')}
-          text={t('catalogue.empty.text')}
-          action={{ label: t('catalogue.files.import'), onPress: openImport }}
-        >
-          <Button variant="plain" {...add} />
-        </EmptyState>
-      ) : (
-        <>
-          <ItemFilters filter={filter} onChange={list.setFilter}>
-            <Chip
-              role="checkbox"
-              label={t('catalogue.select')}
-              selected={!!selection}
-              onPress={() => list.setSelection(selection ? null : new Set())}
-            />
-          </ItemFilters>
-          <Loaded query={list.items}>
-            {(items) =>
-              items.length === 0 ? (
-                noMatch
-              ) : (
-                <ItemList
-                  key={JSON.stringify(filter)}
-                  items={items}
-                  selection={selection}
-                  onPress={selection ? list.toggle : setEditing}
-                  onLongPress={list.toggle}
-                  onEndReached={list.loadMore}
-                />
-              )
-            }
-          </Loaded>
-        </>
-      )}
+    <>
+      <Screen
+        title={t('catalogue.title')}
+        scroll={empty}
+        action={
+          <IconButton
+            icon="more-vertical"
+            label={t('catalogue.files.title')}
+            onPress={() => setFilesOpen(true)}
+          />
+        }
+        footer={footer}
+        floating={!selection && !empty && <AddButton {...add} />}
+      >
+        {empty ? (
+          <EmptyState
+            icon="package"
+            title={t('catalogue.empty.title')}
+            text={t('catalogue.empty.text')}
+            action={{ label: t('catalogue.files.import'), onPress: openImport }}
+          >
+            <Button variant="plain" {...add} />
+          </EmptyState>
+        ) : (
+          <>
+            <ItemFilters filter={filter} onChange={list.setFilter}>
+              <Chip
+                role="checkbox"
+                label={t('catalogue.select')}
+                selected={!!selection}
+                onPress={() => list.setSelection(selection ? null : new Set())}
+              />
+            </ItemFilters>
+            <Loaded query={list.items}>
+              {(items) =>
+                items.length === 0 ? (
+                  noMatch
+                ) : (
+                  <ItemList
+                    key={JSON.stringify(filter)}
+                    items={items}
+                    selection={selection}
+                    onPress={selection ? list.toggle : setEditing}
+                    onLongPress={list.toggle}
+                    onEndReached={list.loadMore}
+                  />
+                )
+              }
+            </Loaded>
+          </>
+        )}
+      </Screen>
       {editing && (
         <ItemSheet
           item={editing === 'new' ? undefined : editing}
@@ -112,7 +120,7 @@ export function ItemsScreen(): ReactElement {
         />
       )}
       {filesOpen && <FilesSheet onClose={() => setFilesOpen(false)} />}
-    </Screen>
+    </>
   );
 }
 

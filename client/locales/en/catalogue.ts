@@ -83,7 +83,7 @@ export const catalogue = {
       updated: 'Updated',
       unchanged: 'Unchanged',
       firstRows: 'First rows, as they will be stored',
-      newCategories: 'New categories ({{count, number}}): {{names}}',
+      newCategories: 'New categories ({{count, number}})',
       withoutCost: 'Items with no cost: {{count, number}}. Their losses will ask for a value.',
       rounded: 'Costs rounded to two decimals: {{count, number}}',
       nothing: 'This file changes nothing.',

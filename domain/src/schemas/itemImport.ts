@@ -6,12 +6,12 @@ import { id, stored, unit } from './fields';
 /** What a file's column can be read as. */
 export const IMPORT_FIELDS = [
   'name',
+  'unitCost',
   'sku',
   'barcodes',
   'category',
   'unit',
   'soldByWeight',
-  'unitCost',
   'salePrice',
   'archived',
 ] as const;
@@ -52,7 +52,14 @@ export const importLayoutSchema = z.object({
   headers: z.array(z.object({ header: z.string(), example: z.string() })),
   columns,
   /** The first cell that either decimal mark would read. */
-  unclear: z.object({ row: z.number(), header: z.string(), value: z.string() }).optional(),
+  unclear: z
+    .object({
+      row: z.number(),
+      header: z.string(),
+      value: z.string(),
+      readings: z.record(z.enum(['.', ',']), stored.decimal.nullable()),
+    })
+    .optional(),
 });
 export type ImportLayout = z.infer<typeof importLayoutSchema>;
 

@@ -30,7 +30,7 @@ export function holdsNoAmount(cell: Cell | undefined): boolean {
 }
 
 /** The cell as each decimal mark would read it, or null where that mark can't. */
-function readings(cell: Cell): Record<Mark, string | null> {
+export function readings(cell: Cell): Record<Mark, string | null> {
   if (typeof cell !== 'string') return { '.': cell.digits, ',': cell.digits };
   const figures = figuresOf(cell);
   const [, whole, fraction = '0', exponent] = EXPONENT.exec(figures) ?? [];

@@ -14,6 +14,13 @@ export interface SheetRow {
   cells: Cell[];
 }
 
+export interface Sheet {
+  /** Only a workbook's sheets have one. */
+  name?: string;
+  /** Those that hold something, from the top at each call. */
+  rows: () => AsyncGenerator<SheetRow>;
+}
+
 const INVISIBLE = /[\p{Cc}\p{Surrogate}\u200b\u200e\u200f\ufeff]/gu;
 // How exports keep a spreadsheet from reading text as a formula or a number.
 const TEXT_GUARD = /^'(?=[=+\-@])/;

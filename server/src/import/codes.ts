@@ -11,8 +11,10 @@ const ZEROED = /^[1-9]\d{2,5}0{7,}$/;
 const FILLER = /^0+$|^(\d)\1{5,}$|^\D*$/;
 const NO_CODE = /^(0+|s\/?[nc]|(sem|sin|no) (c[oó]d|sku|ref|gtin).*)$/i;
 
-/** Without the apostrophe that keeps it text, or the ".0" of a number column. */
+/** Undoes what a spreadsheet adds without loss: "'0123", "123.0" and "1.23E+2". */
 function bare(code: string): string {
+  const [, first, rest, exponent] = /^(\d)[.,](\d+)E\+?(\d+)$/i.exec(code) ?? [];
+  if (rest && rest.length === Number(exponent)) return `${first}${rest}`;
   return code.replace(/^'(?=\d)/, '').replace(/^(\d+)[.,]0{1,2}$/, '$1');
 }
 

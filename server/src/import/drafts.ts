@@ -4,7 +4,14 @@ import type { ImportNoteCode } from '@retail-loss/domain/importNotes';
 import { LIMITS } from '@retail-loss/domain/limits';
 import type { ImportLayout, ImportOptions } from '@retail-loss/domain/schemas/itemImport';
 import { forEachInTurns } from '../items/slices';
-import { findMark, holdsNoAmount, readAmount, type AmountField, type Mark } from './amounts';
+import {
+  findMark,
+  holdsNoAmount,
+  readAmount,
+  readings,
+  type AmountField,
+  type Mark,
+} from './amounts';
 import { isNothing, readFlag, textOf, type Cell } from './cells';
 import { areGrouped, readBarcodes, readSku } from './codes';
 import { describeLayout } from './layout';
@@ -31,9 +38,6 @@ export interface ReadFile {
   drafts: Draft[];
   notes: Notes;
 }
-
-const TOTAL =
-  /^(sub-? ?)?tota(l|is|les)( (geral|general|(de )?(itens|items|produtos|productos)))?( ?:.*)?$/i;
 
 /** Null when it is no amount. Zero is how exports say that they don't know it. */
 function readMoneyCell(
@@ -63,7 +67,7 @@ function unitOf({ cells }: Line, warn: Warn): Unit | undefined {
 
 function faultIn({ cells, broken }: Line): ImportNoteCode | undefined {
   if (broken) return 'row_broken';
-  if (isNothing(textOf(cells.name))) return 'name_missing';
+  if (!/[\p{L}\p{N}\p{So}]/u.test(textOf(cells.name))) return 'name_missing';
   if (textOf(cells.name).length > LIMITS.nameLength) return 'name_long';
   if (textOf(cells.sku).length > LIMITS.codeLength) return 'sku_long';
   return textOf(cells.category).length > LIMITS.nameLength ? 'category_long' : undefined;
@@ -73,15 +77,21 @@ function faultIn({ cells, broken }: Line): ImportNoteCode | undefined {
 interface Conventions extends Record<AmountField, Mark> {
   /** A "Categories" column lists several, of which the first is taken. */
   listsCategories: boolean;
+  lastLine: Line | undefined;
+}
+
+/** A product may be called "Total" too. A last row's SKU may just be the column's sum. */
+function isTotal(line: Line, { lastLine }: Conventions): boolean {
+  const { name, sku, barcodes, unit, category } = line.cells;
+  const hasCode = name && (sku ?? barcodes) && line !== lastLine;
+  return !!line.total && !hasCode && !unit && !category;
 }
 
 function readDraft(line: Line, file: Conventions, notes: Notes): Draft | void {
   const { cells } = line;
   const warn: Warn = (code, value) => notes.warn(line, code, value);
   const name = textOf(cells.name);
-  const label = cells.sku && name ? '' : name || textOf(cells.sku);
-  const describesItem = cells.barcodes ?? cells.unit ?? cells.category;
-  if (TOTAL.test(label) && !describesItem) return warn('total_skipped', label);
+  if (isTotal(line, file)) return warn('total_skipped', line.total);
   const fault = faultIn(line);
   if (fault) return notes.refuse(line, fault);
   const cost = readMoneyCell(cells.unitCost, file.unitCost, warn);
@@ -113,7 +123,8 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
     const found = await findMark(table.lines, field);
     if (typeof found === 'string') return found;
     const header = layout.columns[field] ?? '';
-    const unclear = { row: found.row, header, value: textOf(found.cells[field]) };
+    const cell = found.cells[field] ?? '';
+    const unclear = { row: found.row, header, value: textOf(cell), readings: readings(cell) };
     layout.unclear ??= unclear;
     if (options.decimal) return options.decimal;
     throw new Refusal('import_decimal_unclear', {
@@ -124,10 +135,12 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
   const file = {
     unitCost: await markOf('unitCost'),
     salePrice: await markOf('salePrice'),
+    lastLine: table.lines.at(-1),
     listsCategories: /^categor[ií][ae]s$/i.test(layout.columns.category ?? ''),
   };
 
   const notes = new Notes();
+  for (const name of table.skippedSheets) notes.warn({ row: 1 }, 'sheet_skipped', name);
   const drafts: Draft[] = [];
   await forEachInTurns(table.lines, (line) => {
     const draft = readDraft(line, file, notes);

@@ -16,7 +16,7 @@ export class Notes {
     this.errors.push({ ...note(line, code, value), cells: Object.fromEntries(cells) });
   }
 
-  warn(line: Line, code: ImportNoteCode, value = ''): void {
+  warn(line: Pick<Line, 'row'>, code: ImportNoteCode, value = ''): void {
     this.warnings.push(note(line, code, value));
   }
 
@@ -26,7 +26,7 @@ export class Notes {
   }
 }
 
-function note({ row }: Line, code: ImportNoteCode, text: string): ImportNote {
+function note({ row }: Pick<Line, 'row'>, code: ImportNoteCode, text: string): ImportNote {
   const value = text.slice(0, LIMITS.nameLength);
   return { row, code, value, message: IMPORT_NOTES[code].replace('{{value}}', () => value) };
 }

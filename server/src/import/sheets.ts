@@ -24,7 +24,7 @@ export async function openSheets(bytes: Buffer): Promise<Workbook> {
   }
   const utf8 = Buffer.from(iconv.decode(bytes, encoding));
   return {
-    sheets: SEPARATORS.map((separator) => () => csvRows(utf8, separator)),
+    sheets: SEPARATORS.map((separator) => ({ rows: () => csvRows(utf8, separator) })),
     close: () => Promise.resolve(),
   };
 }

@@ -5,7 +5,8 @@ import {
   type ImportColumns,
   type ImportField,
 } from '@retail-loss/domain/schemas/itemImport';
-import { isBlank, textOf, type Cell, type SheetRow } from './cells';
+import { isBlank, textOf, type Cell, type Sheet, type SheetRow } from './cells';
+import { SEPARATORS } from './csvRows';
 import { findLayout, requireColumns, type Layout } from './layout';
 import { openSheets } from './sheets';
 import { variantNamer } from './variants';
@@ -16,39 +17,43 @@ export interface Line {
   cells: Partial<Record<ImportField, Cell>>;
   /** A stray separator or quote has moved its cells. */
   broken: boolean;
+  /** The row's first cell, when that reads like "Total". */
+  total?: string;
 }
 
-type Sheet = () => AsyncGenerator<SheetRow>;
+interface Reading {
+  sheet: Sheet;
+  layout: Layout;
+}
 
 const HEAD_ROWS = 200;
+const TOTAL =
+  /^(sub-? ?|grand )?tota(l|is|les|ls)( (geral|general|(de )?(itens|items|produtos|productos)))?( ?:.*)?$/i;
 
 async function headOf(sheet: Sheet): Promise<SheetRow[]> {
   const head: SheetRow[] = [];
-  for await (const row of sheet()) if (head.push(row) === HEAD_ROWS) break;
+  for await (const row of sheet.rows()) if (head.push(row) === HEAD_ROWS) break;
   return head;
 }
 
-/** The sheet, or the separator, under which the file looks most like a catalogue. */
-async function chooseSheet(
-  sheets: Sheet[],
-  chosen: ImportColumns,
-): Promise<{ sheet: Sheet; layout: Layout }> {
-  let best: { sheet: Sheet; layout: Layout } | undefined;
+/** The sheets, or the separators, starting with the one that looks most like a catalogue. */
+async function rankSheets(sheets: Sheet[], chosen: ImportColumns): Promise<Reading[]> {
+  const readings: Reading[] = [];
   let failure: unknown;
   for (const sheet of sheets) {
     const head = await headOf(sheet).catch((error: unknown) => void (failure ??= error));
-    if (!head?.length) continue;
-    const layout = findLayout(head, chosen);
-    if (!best || layout.score > best.layout.score) best = { sheet, layout };
+    if (head?.length) readings.push({ sheet, layout: findLayout(head, chosen) });
   }
+  const [best] = readings.sort((a, b) => b.layout.score - a.layout.score);
+  // A wrong separator may trip over a quote. If it leaves no table, the right one did.
   if (failure instanceof Error && (!best || best.layout.headers.length === 1)) throw failure;
-  if (!best) throw new Refusal('import_empty');
-  return best;
+  return readings;
 }
 
 /** A quote that a later row closes makes one cell of all the lines between. */
-function swallowsRows(cell: Cell): boolean {
-  return typeof cell === 'string' && /[,;\t|].*[\r\n]/.test(cell.slice(0, LIMITS.nameLength));
+function swallowsRows(cell: Cell, width: number): boolean {
+  if (typeof cell !== 'string' || !/[\r\n]/.test(cell)) return false;
+  return SEPARATORS.some((separator) => cell.split(separator).length >= Math.max(width, 2));
 }
 
 async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
@@ -60,7 +65,7 @@ async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
     );
   const lines: Line[] = [];
   let count = 0;
-  for await (const { row, cells: all } of sheet()) {
+  for await (const { row, cells: all } of sheet.rows()) {
     if (row <= headerRow) continue;
     if ((count += 1) > LIMITS.importRows) throw new Refusal('import_too_large');
     const cells: Line['cells'] = {};
@@ -69,10 +74,12 @@ async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
       const cell = all[fields[field] ?? -1] ?? '';
       const text = textOf(cell);
       if (text) cells[field] = typeof cell === 'string' ? text : cell;
-      broken ||= swallowsRows(cell);
+      broken ||= swallowsRows(cell, headers.length);
     }
     // Also skips a row with nothing of ours in it, such as a product's second image.
-    if (!isHeader(cells)) lines.push({ row, cells: nameVariant(cells, all), broken });
+    if (isHeader(cells)) continue;
+    const total = TOTAL.exec(textOf(all.find((cell) => !isBlank(cell))))?.[0];
+    lines.push({ row, cells: nameVariant(cells, all), broken, total });
   }
   return lines;
 }
@@ -80,15 +87,19 @@ async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
 export async function readTable(
   bytes: Buffer,
   chosen: ImportColumns,
-): Promise<{ layout: Layout; lines: Line[] }> {
+): Promise<{ layout: Layout; lines: Line[]; skippedSheets: string[] }> {
   const { sheets, close } = await openSheets(bytes);
   try {
-    const { sheet, layout } = await chooseSheet(sheets, chosen);
-    if (layout.headers.every(({ example }) => !example)) throw new Refusal('import_empty');
+    const [best, ...others] = await rankSheets(sheets, chosen);
+    if (!best?.layout.headers.some(({ example }) => example)) throw new Refusal('import_empty');
+    const { sheet, layout } = best;
     requireColumns(layout, chosen);
     const lines = await readLines(sheet, layout);
     if (lines.length === 0) throw new Refusal('import_empty');
-    return { layout, lines };
+    const skippedSheets = others
+      .filter((other) => other.layout.fields.name !== undefined)
+      .flatMap((other) => other.sheet.name ?? []);
+    return { layout, lines, skippedSheets };
   } finally {
     await close();
   }

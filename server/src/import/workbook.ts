@@ -5,13 +5,13 @@ import { Readable } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import { Parse, type Entry } from 'unzipper-esm';
 import { rootCause } from '../failures';
-import type { SheetRow } from './cells';
+import type { Sheet, SheetRow } from './cells';
 
 /** Room for the largest import. A sheet that spreads a few cells over millions needs more. */
 const WORKER_MEGABYTES = 512;
 
 export interface Workbook {
-  sheets: (() => AsyncGenerator<SheetRow>)[];
+  sheets: Sheet[];
   close: () => Promise<unknown>;
 }
 
@@ -67,9 +67,9 @@ export async function openWorkbook(bytes: Buffer): Promise<Workbook> {
     }
   }
 
-  const sizes = await reply<number[]>();
+  const sheets = await reply<{ name: string; size: number }[]>();
   return {
-    sheets: sizes.map((size, sheet) => () => rowsOf(sheet, size)),
+    sheets: sheets.map(({ name, size }, index) => ({ name, rows: () => rowsOf(index, size) })),
     close: () => worker.terminate(),
   };
 }

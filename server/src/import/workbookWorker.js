@@ -14,14 +14,15 @@ function toCell(value) {
   return value instanceof Date ? (value.toJSON() ?? '') : String(value);
 }
 
-const sheets = (await readWorkbook(Buffer.from(workerData))).map(({ data }) =>
-  data
+const sheets = (await readWorkbook(Buffer.from(workerData))).map(({ sheet, data }) => ({
+  name: sheet,
+  rows: data
     .map((values, index) => ({ row: index + 1, values }))
     .filter(({ values }) => values.some((value) => value !== null)),
-);
+}));
 
 parentPort.on('message', ({ sheet, start }) => {
-  const rows = sheets[sheet].slice(start, start + ROWS_PER_MESSAGE);
+  const rows = sheets[sheet].rows.slice(start, start + ROWS_PER_MESSAGE);
   parentPort.postMessage(rows.map(({ row, values }) => ({ row, cells: values.map(toCell) })));
 });
-parentPort.postMessage(sheets.map((rows) => rows.length));
+parentPort.postMessage(sheets.map(({ name, rows }) => ({ name, size: rows.length })));

@@ -8,9 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { ChipChoice } from '@/components/Choices';
+import { ChipChoice, type Option } from '@/components/Choices';
 import { Column, Grid } from '@/components/Layout';
 import { PickerField } from '@/components/PickerField';
+import { useFormat } from '@/components/useFormat';
 import { EntryField } from '@/features/lists/EntryField';
 import type { ImportDraft } from './useImport';
 
@@ -19,12 +20,18 @@ interface ColumnsStepProps {
   onChange: (draft: ImportDraft) => void;
 }
 
+const MARKS = [
+  { value: '.', name: 'dot' },
+  { value: ',', name: 'comma' },
+] as const;
+
 export function isAnswered({ layout, options }: ImportDraft): boolean {
   return !!layout.columns.name && (!layout.unclear || !!options.decimal);
 }
 
 export function ColumnsStep({ draft, onChange }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { layout, options } = draft;
   const choose = (choice: ImportOptions, next: ImportLayout = layout): void =>
     onChange({ ...draft, options: { ...options, ...choice }, layout: next, result: null });
@@ -37,6 +44,14 @@ export function ColumnsStep({ draft, onChange }: ColumnsStepProps): ReactElement
       { ...layout, columns, ...(stale && { unclear: undefined }) },
     );
   };
+  const meaningsOf = (readings: Record<'.' | ',', string | null>): Option<'.' | ','>[] =>
+    MARKS.map(({ value, name }) => {
+      const amount = readings[value];
+      return {
+        value,
+        label: amount ? format.money(amount) : t(`catalogue.import.columns.marks.${name}`),
+      };
+    });
   const headers = [
     { value: '', label: t('catalogue.import.columns.none') },
     ...layout.headers.map(({ header, example }) => ({
@@ -52,10 +67,7 @@ export function ColumnsStep({ draft, onChange }: ColumnsStepProps): ReactElement
           <Column gap="xs">
             <ChipChoice
               label={t('catalogue.import.columns.question', layout.unclear)}
-              options={[
-                { value: '.', label: t('catalogue.import.columns.marks.dot') },
-                { value: ',', label: t('catalogue.import.columns.marks.comma') },
-              ]}
+              options={meaningsOf(layout.unclear.readings)}
               value={options.decimal}
               onChange={(decimal) => choose({ decimal })}
             />

@@ -10,7 +10,7 @@ import { goBack, Screen } from '@/components/Screen';
 import { EditingNotice, useCanEditNow } from '../EditingNotice';
 import { ColumnsStep, isAnswered } from './ColumnsStep';
 import { Failure, Introduction, Working } from './ImportParts';
-import { Counts, FirstRows, Remarks } from './Outcome';
+import { Counts, FirstRows, NewCategories, Remarks } from './Outcome';
 import { Problems } from './Problems';
 import { useImport } from './useImport';
 
@@ -53,7 +53,12 @@ export function ImportScreen(): ReactElement {
 
   if (step.name === 'pick') {
     const label = t('catalogue.import.pick.choose');
-    return page(<Introduction />, { label, icon: 'upload', disabled: !editable, onPress: flow.pick });
+    return page(<Introduction />, {
+      label,
+      icon: 'upload',
+      disabled: !editable,
+      onPress: flow.pick,
+    });
   }
 
   const { draft } = step;
@@ -95,6 +100,7 @@ export function ImportScreen(): ReactElement {
       <Remarks result={result} />
       <Problems result={result} />
       {previewing && <FirstRows result={result} />}
+      <NewCategories names={result.newCategories} />
     </>,
     previewing && count > 0
       ? {

@@ -13,7 +13,6 @@ import { space } from '@/constants/scales';
 import { ItemSummary } from '../ItemSummary';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'] as const;
-const CATEGORIES_NAMED = 30;
 
 export function Counts({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
@@ -39,14 +38,10 @@ export function Counts({ result }: { result: ImportResult }): ReactElement {
 /** What the import does beyond its counts. */
 export function Remarks({ result }: { result: ImportResult }): ReactElement | null {
   const { t } = useTranslation();
-  const { newCategories, withoutCost, roundedCosts, created, updated } = result;
-  const names =
-    newCategories.slice(0, CATEGORIES_NAMED).join(', ') +
-    (newCategories.length > CATEGORIES_NAMED ? '…' : '');
+  const { withoutCost, roundedCosts, created, updated } = result;
   const remarks = (
     [
       { key: 'nothing', icon: 'info', count: created + updated === 0 ? 1 : 0 },
-      { key: 'newCategories', icon: 'tag', count: newCategories.length },
       { key: 'withoutCost', icon: 'alert-triangle', count: withoutCost },
       { key: 'rounded', icon: 'info', count: roundedCosts },
     ] as const
@@ -59,10 +54,22 @@ export function Remarks({ result }: { result: ImportResult }): ReactElement | nu
           key={key}
           icon={icon}
           tone={key === 'withoutCost' ? 'warning' : 'secondary'}
-          text={t(`catalogue.import.preview.${key}`, { count, names })}
+          text={t(`catalogue.import.preview.${key}`, { count })}
         />
       ))}
     </Column>
+  );
+}
+
+export function NewCategories({ names }: { names: string[] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (names.length === 0) return null;
+  return (
+    <Section title={t('catalogue.import.preview.newCategories', { count: names.length })}>
+      <Card>
+        <AppText variant="small">{names.join(' · ')}</AppText>
+      </Card>
+    </Section>
   );
 }
 
