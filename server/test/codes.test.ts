@@ -1,5 +1,5 @@
 import { MINUTE } from '@retail-loss/domain/durations';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { loginCodes } from '../src/db/schema';
 import { otherCode, requestCode, signInByCode, verifyCode } from './support/mail';
 import { call, newEmail, ok, PASSWORD, signIn, signUp } from './support/people';
@@ -92,4 +92,25 @@ test('a password change needs the current one, and signs out the other devices',
   await ok(setPassword(here, { currentPassword: PASSWORD }));
   expect((await here.get('/me')).status).toBe(200);
   expect((await there.get('/me')).status).toBe(401);
+});
+
+test('codes, passwords and tokens never reach the log', async () => {
+  const write = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  const database = { ...server.services.database, close: async () => {} };
+  const logging = await startServer({ clock, database, env: { LOG_LEVEL: 'debug' } });
+  const email = newEmail();
+  const code = await requestCode(logging, email);
+  const { accessToken: token, refreshToken } = await ok(verifyCode(logging, email, code));
+  await ok(call(logging, 'PUT', '/me/password', { token, body: { password: PASSWORD } }));
+  await ok(call(logging, 'POST', '/auth/refresh', { body: { refreshToken } }));
+  await fetch(`${logging.url}/invite?id=1&token=the-link-token`).then((reply) => reply.text());
+  await logging.stop();
+  const log = write.mock.calls.join();
+  write.mockRestore();
+
+  expect(log).toContain('/api/auth/verify');
+  expect(log).not.toMatch(new RegExp(`(?<![\\d.])${code}(?!\\d)`));
+  for (const secret of [PASSWORD, token, refreshToken, 'the-link-token']) {
+    expect(log).not.toContain(secret);
+  }
 });

@@ -54,6 +54,8 @@ function Answer({ id, token, role }: OpenInvite & { role: Role }): ReactElement 
       await refreshAccount(data.companyId);
       router.dismissTo('/');
     },
+    // The answer may have arrived although its reply did not.
+    onError: () => Promise.allSettled([refreshAccount()]),
   });
   const decline = async (): Promise<void> => {
     const confirmed = await confirm({
