@@ -37,6 +37,7 @@ test('a manager adds, pastes, archives and restores, and names stay text', async
   await button(page, 'Done').click();
 
   await button(page, 'Add sector').click();
+  await expect(field(page, 'Name')).toBeFocused();
   await field(page, 'Name').fill('Açougue');
   await choice(page, 'Red').click();
   await expectAccessible(page);
@@ -113,7 +114,7 @@ test('merging categories previews the total, asks for the goal, and is undone la
   page,
   shop,
 }) => {
-  const [milk, chilled] = await addEntries(shop, 'categories', 'Milk products', 'Chilled');
+  const [milk] = await addEntries(shop, 'categories', 'Milk products');
   const losses = [shop.category, milk, milk].map(({ id }) => buildLoss(shop, { categoryId: id }));
   await uploadLosses(shop.admin, ...losses);
   await ok(shop.admin.post('/goals', { categoryId: shop.category.id, monthlyMax: '500' }));
@@ -136,13 +137,17 @@ test('merging categories previews the total, asks for the goal, and is undone la
   await page.reload();
   await choice(page, 'Merged 1').click();
   await button(page, 'Undo the merge of Dairy').click();
-  await choice(page, 'Active 3').click();
+  await choice(page, 'Active 2').click();
   await expect(card(page, 'Dairy')).toContainText(/1 loss · R\$\s13\.50 · 1 item/);
   expect(await inForce()).toHaveLength(2);
 
   await button(page, 'Archive Dairy').click();
   await expect(shown(page, /It stays on 1 past loss/)).toBeVisible();
-  await page.getByRole('combobox', { name: 'Move the items to' }).selectOption(chilled.id);
+  await button(dialog(page), 'Add category').click();
+  await expect(field(page, 'Search or add a category')).toBeFocused();
+  await page.keyboard.type('Chilled');
+  await button(page, 'Add “Chilled”').click();
+  await expect(field(page, 'Search or add a category')).toBeHidden();
   await button(page, 'Archive').click();
   await expect(card(page, 'Chilled')).toContainText('0 losses · 1 item');
 });
@@ -163,6 +168,8 @@ test('entries are reordered by dragging, past the edge too, and by keyboard', as
     await button(page, 'Move Aisle 1 up').press('Enter');
   }
   await expectAccessible(page);
+  await button(page, 'Move Aisle 1 down').press('Tab');
+  await expect(button(page, 'Move Aisle 3 up')).toBeFocused();
 
   await button(page, 'Move Shop floor up').locator('..').getByTestId('drag-handle').hover();
   await page.mouse.down();

@@ -68,7 +68,7 @@ export function ArchiveSheet({ onUndo, onClose, ...props }: ArchiveSheetProps): 
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       <Effects {...props} />
-      {!!usageOf?.(id).items && (
+      {list === 'categories' && usageOf?.(id).items !== 0 && (
         <EntryField
           list="categories"
           except={id}

@@ -71,6 +71,8 @@ export function EntryField({
       {picking && (
         <EntryPickerSheet
           list={list}
+          except={except}
+          typing={choices.length > 0}
           value={value}
           onChange={onChange}
           onClose={() => setPicking(false)}

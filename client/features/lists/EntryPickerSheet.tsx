@@ -20,6 +20,10 @@ interface EntryPickerSheetProps {
   onClose: () => void;
   /** Narrows reasons to those offered in this sector. */
   sectorId?: string | null;
+  /** The id of an entry that is no choice here. */
+  except?: string;
+  /** Opens with the keyboard up, for someone who came to type a name. */
+  typing?: boolean;
 }
 
 export function EntryPickerSheet({
@@ -28,6 +32,8 @@ export function EntryPickerSheet({
   onChange,
   onClose,
   sectorId,
+  except,
+  typing = false,
 }: EntryPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const canAdd = useCan('editSetup');
@@ -44,6 +50,7 @@ export function EntryPickerSheet({
     <Sheet title={t(`lists.${list}.choose`)} onClose={onClose}>
       <SearchField
         label={t(canAdd ? `lists.${list}.searchOrAdd` : `lists.${list}.search`)}
+        autoFocus={typing}
         autoCapitalize="sentences"
         value={search}
         onChangeText={setSearch}
@@ -54,7 +61,7 @@ export function EntryPickerSheet({
             list === 'reasons' && sectors
               ? reasonsOffered(entries, sectors, sectorId)
               : entries.active;
-          const shown = searchEntries(offered, name);
+          const shown = searchEntries(offered, name).filter(({ id }) => id !== except);
           return (
             <>
               {shown.length > 0 && (

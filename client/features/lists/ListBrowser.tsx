@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { useFormat } from '@/components/useFormat';
 import { space } from '@/constants/scales';
+import { useSyncStatus } from '@/store/sync';
 import { LIST_VIEWS, viewOf, type ListContent, type ListView } from './listContent';
 
 const EMPTY_ICONS = {
@@ -31,6 +32,7 @@ interface ListBrowserProps extends Pick<ListContent, 'list' | 'entries'> {
 export function ListBrowser({ list, entries, ticking, card }: ListBrowserProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const arriving = useSyncStatus(({ firstSync }) => firstSync !== null);
   const [search, setSearch] = useState('');
   const [view, setView] = useState<ListView>('active');
   const found = useMemo(() => {
@@ -40,6 +42,9 @@ export function ListBrowser({ list, entries, ticking, card }: ListBrowserProps):
   }, [entries, search]);
   const shown = found[ticking ? 'unmerged' : view];
   const nothing = search.trim() ? 'found' : view;
+  const caption = arriving
+    ? t('lists.usage.arriving')
+    : t('lists.usage.caption', { days: RECENT_DAYS });
 
   const header = (
     <Column gap="xs" style={styles.header}>
@@ -58,7 +63,7 @@ export function ListBrowser({ list, entries, ticking, card }: ListBrowserProps):
       )}
       {shown.length > 0 && (
         <AppText variant="meta" tone="secondary" style={ticking && styles.lead}>
-          {ticking ? t('lists.merge.pick') : t('lists.usage.caption', { days: RECENT_DAYS })}
+          {ticking ? t('lists.merge.pick') : caption}
         </AppText>
       )}
     </Column>

@@ -2,9 +2,10 @@ import { LIST_NAMES, type ListName } from '@retail-loss/domain/schemas/entry';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '@/components/Loaded';
+import { Loaded, Loading } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { NotFoundScreen } from '@/features/shell/DeadEnds';
+import { useSyncStatus } from '@/store/sync';
 import { ListEditor } from './ListEditor';
 import { useEntries } from './useEntries';
 import { useUsage } from './useUsage';
@@ -21,12 +22,17 @@ function ListLoader({ list }: { list: ListName }): ReactElement {
   const own = useEntries(list);
   const sectors = useEntries('sectors');
   const usageOf = useUsage(own.data);
-  if (own.data && sectors.data) {
+  const arriving = useSyncStatus(
+    ({ firstSync, online }) => online && firstSync?.stage === 'catalogue',
+  );
+  // A list that has yet to be pulled must not pass for an empty one.
+  const waiting = arriving && own.data?.all.length === 0;
+  if (own.data && sectors.data && !waiting) {
     return <ListEditor list={list} entries={own.data} sectors={sectors.data} usageOf={usageOf} />;
   }
   return (
     <Screen title={t(`common.lists.${list}`)}>
-      <Loaded query={own.data ? sectors : own}>{() => null}</Loaded>
+      <Loaded query={own.data ? sectors : own}>{() => <Loading />}</Loaded>
     </Screen>
   );
 }

@@ -112,7 +112,7 @@ export function MergeSheet({
           entries={names}
           value={target.id}
           onChange={setTargetId}
-          detailOf={(entry) => t('common.losses', { count: lossesOf(entry) })}
+          detailOf={usageOf && ((entry) => t('common.losses', { count: lossesOf(entry) }))}
         />
       </FieldFrame>
       {goals && goals.length > 1 && (

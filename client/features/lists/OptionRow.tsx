@@ -37,7 +37,7 @@ export function OptionRow({ title, detail, color, chosen, onPress }: OptionRowPr
           </AppText>
         ) : null}
       </Column>
-      {chosen && <Icon name="check" tone="accent" />}
+      <Icon name={chosen ? 'check-circle' : 'circle'} tone={chosen ? 'accent' : 'secondary'} />
     </Touchable>
   );
 }

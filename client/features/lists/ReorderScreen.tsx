@@ -1,8 +1,7 @@
 import type { Entry } from '@retail-loss/domain/schemas/entry';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, FlatList, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
@@ -47,7 +46,7 @@ export function ReorderScreen({
     setNews(text);
     AccessibilityInfo.announceForAccessibility(text);
   };
-  const { listRef, drag, top, handleProps } = useRowDrag<Entry>(
+  const { listProps, scrollBy, drag, top, handleProps } = useRowDrag<Entry>(
     order.length,
     REORDER_ROW_HEIGHT,
     move,
@@ -55,8 +54,7 @@ export function ReorderScreen({
   const step = (from: number, by: number): void => {
     move({ from, to: from + by });
     // The list follows, so that the same button stays in view and in focus.
-    const offset = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) + by * REORDER_ROW_HEIGHT;
-    listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+    scrollBy(by * REORDER_ROW_HEIGHT);
   };
   const sortByName = (): void => {
     const collator = new Intl.Collator(language, { numeric: true });
@@ -78,11 +76,9 @@ export function ReorderScreen({
   const footer = (
     <>
       <ErrorNotice error={save.error} />
-      {news ? (
-        <AppText variant="meta" tone="secondary" centered numberOfLines={1} role="status">
-          {news}
-        </AppText>
-      ) : null}
+      <AppText variant="meta" tone="secondary" centered numberOfLines={1} role="status">
+        {news ?? ' '}
+      </AppText>
       <EditButton
         label={t('common.save')}
         disabled={!changed}
@@ -105,11 +101,12 @@ export function ReorderScreen({
         </Row>
       </Column>
       <Column grow style={styles.window}>
-        <FlashList
-          ref={listRef}
+        {/* A recycling list would give the Tab key and screen readers another order than the eye. */}
+        <FlatList
+          {...listProps}
+          windowSize={5}
           data={drag ? moved(order, drag) : order}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item, index }) => (
             <ReorderRow
               entry={item}

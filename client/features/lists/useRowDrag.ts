@@ -1,6 +1,11 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
+import {
+  Animated,
+  type FlatList,
+  type FlatListProps,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 
 /** A row held this close to an edge scrolls the list, faster the further it goes. */
 const EDGE_ROWS = 0.5;
@@ -18,42 +23,43 @@ interface Hold extends Drag {
 }
 
 interface RowDrag<Row> {
-  listRef: RefObject<FlashListRef<Row> | null>;
+  listProps: Partial<FlatListProps<Row>> & { ref: RefObject<FlatList<Row> | null> };
+  scrollBy: (distance: number) => void;
   drag: Drag | null;
   /** The held row's distance from the top of the list's window. */
   top: Animated.Value;
   handleProps: (index: number) => ViewProps;
 }
 
-/** Dragging in a recycled list of equally high rows, on the touch system that phone and web share. */
+/** Dragging in a list of equally high rows, on the touch system that phone and web share. */
 export function useRowDrag<Row>(
   count: number,
   rowHeight: number,
   onDrop: (drag: Drag) => void,
 ): RowDrag<Row> {
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useRef<FlatList<Row>>(null);
+  const view = useRef({ offset: 0, height: 0 });
   const hold = useRef<Hold | null>(null);
   const [top] = useState(() => new Animated.Value(0));
   const [drag, setDrag] = useState<Drag | null>(null);
   const dragging = drag !== null;
 
-  const scrolled = (): number => listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+  const scrollBy = (distance: number): void => {
+    const { offset, height } = view.current;
+    view.current.offset = Math.max(0, Math.min(count * rowHeight - height, offset + distance));
+    listRef.current?.scrollToOffset({ offset: view.current.offset, animated: false });
+  };
   const placeOf = (held: Hold): number =>
-    Math.max(0, Math.min(count - 1, Math.round((held.top + scrolled()) / rowHeight)));
+    Math.max(0, Math.min(count - 1, Math.round((held.top + view.current.offset) / rowHeight)));
 
   // The list must go on scrolling under a finger that rests at its edge.
   const follow = (): void => {
-    const [held, list] = [hold.current, listRef.current];
-    if (!held || !list) return;
+    const held = hold.current;
+    if (!held) return;
     const edge = rowHeight * EDGE_ROWS;
-    const lowest = list.getWindowSize().height - rowHeight - edge;
+    const lowest = view.current.height - rowHeight - edge;
     const beyond = Math.min(0, held.top - edge) + Math.max(0, held.top - lowest);
-    if (beyond !== 0) {
-      list.scrollToOffset({
-        offset: Math.max(0, scrolled() + beyond * SCROLL_RATE),
-        animated: false,
-      });
-    }
+    if (beyond !== 0) scrollBy(beyond * SCROLL_RATE);
     const to = placeOf(held);
     if (to !== held.to) setDrag({ from: held.from, to: (held.to = to) });
   };
@@ -79,14 +85,24 @@ export function useRowDrag<Row>(
   };
 
   return {
-    listRef,
+    listProps: {
+      ref: listRef,
+      scrollEventThrottle: 1,
+      getItemLayout: (_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight }),
+      onLayout: ({ nativeEvent }) => (view.current.height = nativeEvent.layout.height),
+      onScroll: ({ nativeEvent }) => {
+        // While a row is held only `scrollBy` scrolls, and these events lag behind it.
+        if (!hold.current) view.current.offset = nativeEvent.contentOffset.y;
+      },
+    },
+    scrollBy,
     drag,
     top,
     handleProps: (index) => ({
       onStartShouldSetResponder: () => true,
       onResponderTerminationRequest: () => false,
       onResponderGrant: (event) => {
-        const rowTop = index * rowHeight - scrolled();
+        const rowTop = index * rowHeight - view.current.offset;
         hold.current = {
           from: index,
           to: index,

@@ -51,6 +51,7 @@ export const lists = {
   },
   usage: {
     caption: 'Losses and value in the last {{days}} days',
+    arriving: 'The figures show once this device has the whole history.',
     onlyIn: 'Only in {{sectors}}',
     usuallyIn: 'Usually in {{sector}}',
     countsUnder: 'Counts under {{name}}',

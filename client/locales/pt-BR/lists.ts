@@ -53,6 +53,7 @@ export const lists: Messages['lists'] = {
   },
   usage: {
     caption: 'Perdas e valor nos últimos {{days}} dias',
+    arriving: 'Os números aparecem quando o histórico terminar de baixar.',
     onlyIn: 'Só em {{sectors}}',
     usuallyIn: 'Setor habitual: {{sector}}',
     countsUnder: 'Conta em {{name}}',
