@@ -11,7 +11,7 @@ import {
   tab,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { recordLoss } from './support/record';
+import { itemButton, recordLoss, saveLoss } from './support/record';
 
 const alertToast = (page: Page) => page.getByRole('status').filter({ hasText: 'reached' });
 const addGoal = (shop) =>
@@ -30,17 +30,21 @@ test('Check 5: Goal alert', async ({ page, shop, openDevice }) => {
   await tab(page, 'Dashboard').click();
   await expect(shown(page, '75%')).toBeVisible();
 
-  async function operatorRecords(value: string, count: number) {
-    await recordLoss(till, { value });
+  async function untilUploaded(count: number) {
     await expect.poll(async () => (await pullAll(manager, 'losses')).rows.length).toBe(count);
     await comeBack(page);
   }
-  await operatorRecords('60', 2);
+  await recordLoss(till, { value: '60' });
+  await untilUploaded(2);
   await expect(alertToast(page)).toContainText(/Dairy reached 80% .* R\$\s810\.00 of R\$\s1,000/);
   await expect(alertToast(till)).toHaveCount(0);
   await button(page, 'View').click();
 
-  await operatorRecords('10', 3);
+  await itemButton(till, 'Milk').click();
+  await field(till, 'Quantity').fill('2');
+  await field(till, 'Value').fill('10');
+  await saveLoss(till);
+  await untilUploaded(3);
   await expect(shown(page, '82%')).toBeVisible();
   await expect(alertToast(page)).toHaveCount(0);
   expect((await pullAll(manager, 'alerts')).rows).toHaveLength(1);

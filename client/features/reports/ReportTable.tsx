@@ -1,6 +1,6 @@
 import { formatDecimal } from '@retail-loss/domain/formatting';
 import { shareOf } from '@retail-loss/domain/reports';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -14,6 +14,7 @@ import { themedStyles } from '@/constants/theme';
 import { ChangePill } from './ChangePill';
 import type { Report, ReportLine } from './useReport';
 
+const LINES_IN_VIEW = 6;
 const FIRST_LINES = 31;
 const MORE_LINES = 200;
 
@@ -54,6 +55,8 @@ export function ReportTable({ report, title }: { report: Report; title: string }
   const { t } = useTranslation();
   const styles = useStyles();
   const [shown, setShown] = useState(FIRST_LINES);
+  // The lines below the fold follow once the chart is on the screen.
+  const drawn = useDeferredValue(shown, LINES_IN_VIEW);
   const { subject, lines, total, previous } = report;
   const second = t(previous === undefined ? 'reports.share' : 'reports.change');
   return (
@@ -66,7 +69,7 @@ export function ReportTable({ report, title }: { report: Report; title: string }
             </AppText>
           ))}
         </Row>
-        {lines.slice(0, shown).map((line, position) => (
+        {lines.slice(0, drawn).map((line, position) => (
           <TableLine key={position} line={line} whole={total.value} />
         ))}
       </View>
