@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import Onboarding from 'react-native-onboarding-swiper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
@@ -24,7 +24,17 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
   const { bottom } = useSafeAreaInsets();
   const swiper = useRef<Onboarding>(null);
   const [current, setCurrent] = useState(0);
-  const isLast = current === STEPS.length - 1;
+  const isLast = current >= STEPS.length - 1;
+
+  // The swiper reports its page late, which would swallow a quick second tap.
+  const next = (): void => {
+    setCurrent(current + 1);
+    swiper.current?.goToPage(current + 1, false);
+  };
+  const followSwipe = ({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void => {
+    const { contentOffset, layoutMeasurement } = nativeEvent;
+    setCurrent(Math.round(contentOffset.x / Math.max(1, layoutMeasurement.width)));
+  };
 
   const pages = STEPS.map(({ step, icon }, index) => ({
     // The swiper's box for an image collapses on the web, so the picture goes with the title.
@@ -57,10 +67,9 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
         pages={pages}
         showPagination={false}
         controlStatusBar={false}
-        pageIndexCallback={setCurrent}
         containerStyles={styles.step}
         imageContainerStyles={styles.image}
-        flatlistProps={{ initialNumToRender: STEPS.length, tabIndex: 0 }}
+        flatlistProps={{ initialNumToRender: STEPS.length, tabIndex: 0, onScroll: followSwipe }}
       />
       <Column gap="sm" style={styles.controls}>
         <Row aria-hidden style={styles.dots}>
@@ -70,7 +79,7 @@ export default function GettingStarted({ onDone }: { onDone: () => void }): Reac
         </Row>
         <Button
           label={t(isLast ? 'auth.welcome.done' : 'auth.welcome.next')}
-          onPress={isLast ? onDone : () => swiper.current?.goToPage(current + 1)}
+          onPress={isLast ? onDone : next}
         />
         <Button variant="plain" label={t('common.skip')} onPress={onDone} />
       </Column>
