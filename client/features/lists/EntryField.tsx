@@ -72,7 +72,6 @@ export function EntryField({
         <EntryPickerSheet
           list={list}
           except={except}
-          typing={choices.length > 0}
           value={value}
           onChange={onChange}
           onClose={() => setPicking(false)}

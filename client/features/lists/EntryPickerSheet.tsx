@@ -3,7 +3,6 @@ import { tidyName } from '@retail-loss/domain/names';
 import type { ListName } from '@retail-loss/domain/schemas/entry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { SearchField } from '@/components/SearchField';
@@ -23,13 +22,6 @@ interface EntryPickerSheetProps {
   sectorId?: string | null;
   /** The id of an entry that is no choice here. */
   except?: string;
-  /** Opens with the keyboard up, for someone who came to type a name. */
-  typing?: boolean;
-}
-
-/** `autoFocus` comes too early: on web, a sheet below this one would take the focus back. */
-function focusSoon(input: TextInput | null): void {
-  if (input) requestAnimationFrame(() => input.focus());
 }
 
 export function EntryPickerSheet({
@@ -39,7 +31,6 @@ export function EntryPickerSheet({
   onClose,
   sectorId,
   except,
-  typing = false,
 }: EntryPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const canAdd = useCan('editSetup');
@@ -56,7 +47,6 @@ export function EntryPickerSheet({
     <Sheet title={t(`lists.${list}.choose`)} onClose={onClose}>
       <SearchField
         label={t(canAdd ? `lists.${list}.searchOrAdd` : `lists.${list}.search`)}
-        ref={typing ? focusSoon : undefined}
         autoCapitalize="sentences"
         value={search}
         onChangeText={setSearch}
