@@ -20,6 +20,7 @@ export default defineConfig({
       project('domain', 'domain/test/**/*.test.ts'),
       project('server', 'server/test/**/*.test.ts'),
       project('device', 'client/test/device/**/*.test.ts'),
+      project('builds', 'client/test/builds/*.test.ts'),
     ],
   },
 });
