@@ -14,24 +14,29 @@ import { ScanButton } from '@/features/scanning/ScanButton';
 import { productCode } from './productCode';
 import type { ItemFormState } from './useSaveItem';
 
+const EDIT = { shouldDirty: true, shouldValidate: true };
+
+function canKeep(typed: string, earlier: string[]): boolean {
+  return !!itemCode.safeParse(typed).data && earlier.length + 1 < LIMITS.barcodesPerItem;
+}
+
+/** Puts a scan, or nothing, in the barcode field, and keeps the code that was there. */
+export function startBarcode({ getValues, setValue }: ItemFormState, scan: string): void {
+  const { barcode, barcodes } = getValues();
+  if (canKeep(barcode, barcodes)) {
+    setValue('barcodes', distinctBarcodes([...barcodes, barcode.trim()]), EDIT);
+  }
+  setValue('barcode', productCode(scan), EDIT);
+}
+
 /** One field for the usual single barcode. Earlier ones move into chips below it. */
-export function BarcodesField({
-  form: { control, setValue },
-}: {
-  form: ItemFormState;
-}): ReactElement {
+export function BarcodesField({ form }: { form: ItemFormState }): ReactElement {
   const { t } = useTranslation();
+  const { control, setValue } = form;
   const { field, fieldState } = useController({ control, name: 'barcode' });
   const earlier = useWatch({ control, name: 'barcodes' });
   const label = t('catalogue.fields.barcodes');
-  const typed = itemCode.safeParse(field.value).data;
-  const canKeep = !!typed && earlier.length + 1 < LIMITS.barcodesPerItem;
-
-  const setEarlier = (codes: string[]): void => setValue('barcodes', codes, { shouldDirty: true });
-  const startAnother = (code: string): void => {
-    if (canKeep) setEarlier(distinctBarcodes([...earlier, typed]));
-    field.onChange(code);
-  };
+  const setEarlier = (codes: string[]): void => setValue('barcodes', codes, EDIT);
 
   return (
     <FieldFrame label={label} error={problemText(t, fieldState.error?.message)}>
@@ -47,16 +52,16 @@ export function BarcodesField({
             autoCorrect={false}
           />
         </Column>
-        {canKeep && (
+        {canKeep(field.value, earlier) && (
           <IconButton
             filled
             icon="plus"
             tone="accent"
             label={t('catalogue.form.addBarcode')}
-            onPress={() => startAnother('')}
+            onPress={() => startBarcode(form, '')}
           />
         )}
-        <ScanButton onScan={(scan) => startAnother(productCode(scan))} />
+        <ScanButton onScan={(scan) => startBarcode(form, scan)} />
       </Row>
       {earlier.length > 0 && (
         <Row wrap>

@@ -13,8 +13,9 @@ import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { EntryField } from '@/features/lists/EntryField';
+import { useTypingScanner } from '@/features/scanning/useTypingScanner';
 import { useLanguage } from '@/locales/useLanguage';
-import { BarcodesField } from './BarcodesField';
+import { BarcodesField, startBarcode } from './BarcodesField';
 import { MoneyField } from './MoneyField';
 import { EditingNotice, useCanEditNow } from './EditingNotice';
 import { takenCode, useSaveItem } from './useSaveItem';
@@ -40,6 +41,7 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
   const { control, handleSubmit, setError, formState } = form;
   const save = useSaveItem(item);
   const close = useDiscardGuard(formState.isDirty, onClose);
+  useTypingScanner((scan) => startBarcode(form, scan));
 
   const showTakenCode = (error: Error): void => {
     const taken = takenCode(error);
