@@ -1,3 +1,5 @@
+import { buildServer } from './buildServer.js';
 import { buildWeb } from './buildWeb.js';
 
 await buildWeb();
+await buildServer();

@@ -1,7 +1,8 @@
-import { buildWeb } from './buildWeb.js';
-import { announce, installPackages, run } from './steps.js';
+import { announce, installPackages } from './steps.js';
 
 await installPackages();
-await buildWeb();
+await import('./build.js');
 announce('Starting the server');
-run('node --import tsx server/src/cli/main.ts start');
+// In this very process, so that signals reach the server.
+process.argv.splice(2, 0, 'start');
+await import('../server/dist/main.js');

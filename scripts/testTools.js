@@ -8,7 +8,8 @@ const SQLITE = 'better-sqlite3-multiple-ciphers';
 export function installSqlite() {
   if (existsSync(join(ROOT, 'node_modules', SQLITE, 'build/Release/better_sqlite3.node'))) return;
   announce('Building SQLite for the tests (about two minutes, once)');
-  run(`npm rebuild ${SQLITE} --foreground-scripts`, { env: { JOBS: 'max' } });
+  // Not `npm rebuild`: package.json denies this script, so that an install needs no compiler.
+  run('npm run install', { cwd: `node_modules/${SQLITE}`, env: { JOBS: 'max' } });
 }
 
 export function installChromium() {

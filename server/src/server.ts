@@ -1,26 +1,47 @@
+import { SECOND } from '@retail-loss/domain/durations';
+import type { FastifyInstance } from 'fastify';
+import { Server as TlsServer } from 'node:tls';
 import type { Config } from './config';
 import { buildApp } from './http/app';
+import { readCertificate } from './http/certificate';
 import { openServices, type Services } from './services';
+
+/** How long requests under way may take to finish. Devices send the rest again. */
+const STOP_GRACE = 8 * SECOND;
 
 export interface RunningServer {
   url: string;
   services: Services;
+  /** Takes up a renewed certificate without dropping a connection. */
+  reloadCertificate: () => void;
   /** Lets the requests under way finish, then closes the database. */
   stop: () => Promise<void>;
 }
 
+async function drain(app: FastifyInstance): Promise<void> {
+  // A connection that was busy when closing began would be kept alive for over a minute.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE);
+  await app.close().finally(() => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+}
+
 export async function runServer(config: Config, given?: Partial<Services>): Promise<RunningServer> {
+  const certificate = readCertificate(config);
   const services = await openServices(config, given);
   try {
-    const app = await buildApp(services);
-    const url = await app.listen({ host: config.HOST, port: config.PORT });
-    const stop = async (): Promise<void> => {
-      // A connection that was busy when closing began would be kept alive for over a minute.
-      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
-      await app.close().finally(() => clearInterval(sweep));
-      await services.database.close();
+    const app = await buildApp(services, certificate);
+    return {
+      url: await app.listen({ host: config.HOST, port: config.PORT }),
+      services,
+      reloadCertificate() {
+        const renewed = readCertificate(config);
+        if (renewed && app.server instanceof TlsServer) app.server.setSecureContext(renewed);
+      },
+      stop: () => drain(app).then(() => services.database.close()),
     };
-    return { url, services, stop };
   } catch (error) {
     await services.database.close();
     throw error;

@@ -1,30 +1,91 @@
-import { readConfig } from '../config';
-import { rootCause } from '../failures';
-import { runServer } from '../server';
+#!/usr/bin/env node
+import { INVOICE_STATUSES, type InvoiceStatus } from '@retail-loss/domain/schemas/billing';
+import { Argument, Command } from 'commander';
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { readConfig, type Config } from '../config';
+import { PACKAGE_FILE } from '../paths';
+import { runRestore, runTask } from './commands';
+import { explain } from './explain';
+import { start } from './start';
+import type { Report } from './tasks';
 
-const FIXES: Record<string, string> = {
-  EADDRINUSE: 'Stop the program that uses this port, or set PORT to another.',
-  EADDRNOTAVAIL: 'Set HOST to an address of this machine.',
-  ECONNREFUSED: 'Check DATABASE_URL, and that PostgreSQL is running.',
-};
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST          where to listen (8080, 127.0.0.1)
+  DATA_DIR            the embedded database, photos and mail (./data)
+  DATABASE_URL        PostgreSQL, in place of the embedded database
+  S3_BUCKET, S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY
+                      an S3-compatible store for photos
+  SMTP_URL, MAIL_FROM the mail server and sender
+  PUBLIC_URL          the address that links in mails point to
+  TLS_CERT, TLS_KEY   files with which to serve HTTPS
+  TRUST_PROXY         the addresses of a proxy in front
 
-function fail(error: unknown): never {
-  const { message, code = '' } = rootCause(error);
-  console.error([message, FIXES[code]].filter(Boolean).join('\n'));
-  process.exit(1);
+The package's docs/hosting.md has the rest.`;
+
+function print(text: string | undefined, stream: NodeJS.WriteStream): Promise<unknown> {
+  return new Promise((done) => stream.write(text ? `${text}\n` : '', done));
 }
 
-async function start(): Promise<void> {
-  const server = await runServer(readConfig(process.env));
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => {
-      stopping ??= server.stop().then(() => process.exit(0), fail);
-    });
+async function run(command: (config: Config) => Promise<Report | void>): Promise<never> {
+  let report: Report;
+  try {
+    report = (await command(readConfig(process.env))) ?? {};
+  } catch (error) {
+    report = { failure: explain(error) };
   }
-  console.log(`Retail Loss Tracking is running at ${server.url}`);
-  console.log(server.services.mailer.description);
+  await print(report.output, process.stdout);
+  await print(report.failure, process.stderr);
+  process.exit(report.failure === undefined ? 0 : 1);
 }
 
-if (process.argv[2] === 'start') await start().catch(fail);
-else fail('Usage: retail-loss start');
+const { version, description } = JSON.parse(readFileSync(PACKAGE_FILE, 'utf8')) as {
+  version: string;
+  description: string;
+};
+const program = new Command('retail-loss')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('See retail-loss --help.')
+  .addHelpText('after', SETTINGS_HELP);
+
+program
+  .command('start')
+  .description('serve the API and the web app')
+  .action(() => run(start));
+
+program
+  .command('backup <file>')
+  .description('write all data and photos to one .tar.gz file, also while the server runs')
+  .action((file: string) =>
+    run((config) => runTask(config, { name: 'backup', path: resolve(file) })),
+  );
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .action((file: string) => run((config) => runRestore(config, resolve(file))));
+
+const invoices = program
+  .command('invoices')
+  .description('list invoices, or mark one paid or failed');
+
+invoices
+  .command('list', { isDefault: true })
+  .description("list every company's invoices, oldest first")
+  .addArgument(new Argument('[status]', 'only those with this status').choices(INVOICE_STATUSES))
+  .action((status?: InvoiceStatus) =>
+    run((config) => runTask(config, { name: 'listInvoices', status })),
+  );
+
+for (const outcome of ['paid', 'failed'] as const) {
+  invoices
+    .command(`${outcome} <id>`)
+    .description(`mark an invoice as ${outcome}`)
+    .action((id: string) => run((config) => runTask(config, { name: 'markInvoice', id, outcome })));
+}
+
+// Whatever a command creates is for its owner alone.
+process.umask(0o077);
+await program.parseAsync();

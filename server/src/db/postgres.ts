@@ -28,6 +28,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         client.release();
       }
     },
+    isReachable: () => pool.query('SELECT').then(Boolean, () => false),
     close: () => pool.end(),
   };
 }

@@ -1,27 +1,41 @@
 import compress from '@fastify/compress';
+import { MINUTE } from '@retail-loss/domain/durations';
 import { Refusal } from '@retail-loss/domain/errors';
 import { SERVER_TIME_HEADER } from '@retail-loss/domain/schemas/sync';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { identifyCaller } from '../auth/caller';
 import type { Services } from '../services';
 import { PUBLIC } from './api';
+import type { Certificate } from './certificate';
 import { sendError } from './errors';
 import { describeApi } from './openApi';
 import { ROUTES } from './routes';
 import { addSecurityHeaders } from './securityHeaders';
+import { limitSignInRate } from './signInRate';
 import { checkWithZod, parseBodies } from './validation';
 import { serveWebApp } from './webApp';
 
-export async function buildApp(services: Services): Promise<FastifyInstance> {
+export async function buildApp(
+  services: Services,
+  certificate: Certificate | null,
+): Promise<FastifyInstance> {
   const stamp = (reply: FastifyReply): FastifyReply =>
     reply.header(SERVER_TIME_HEADER, services.clock()).header('cache-control', 'no-store');
 
   const app = Fastify({
+    https: certificate,
+    trustProxy: services.config.TRUST_PROXY,
+    // Room for the largest import on a slow line.
+    requestTimeout: 10 * MINUTE,
     logger: {
       level: services.config.LOG_LEVEL,
       // An invite link carries its token in the query.
       serializers: {
-        req: ({ method, url }: FastifyRequest) => ({ method, url: url.replace(/\?.*/s, '') }),
+        req: ({ method, url, ip }: FastifyRequest) => ({
+          method,
+          url: url.replace(/\?.*/s, ''),
+          remoteAddress: ip,
+        }),
       },
     },
     frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
@@ -56,6 +70,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
       api.all('/*', { config: PUBLIC, schema: { hide: true } }, () => {
         throw new Refusal('not_found', { message: 'The API has no such route.' });
       });
+      await limitSignInRate(api);
       await describeApi(api);
       for (const addRoutes of ROUTES) addRoutes(api);
     },

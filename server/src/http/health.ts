@@ -1,5 +1,4 @@
 import { Refusal } from '@retail-loss/domain/errors';
-import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { PUBLIC, type Api } from './api';
 
@@ -11,9 +10,7 @@ export function healthRoutes(api: Api): void {
       schema: { summary: '200 when ready', response: { 200: z.object({ ready: z.boolean() }) } },
     },
     async () => {
-      await api.services.database.direct.execute(sql`select 1`).catch(() => {
-        throw new Refusal('unavailable');
-      });
+      if (!(await api.services.database.isReachable())) throw new Refusal('unavailable');
       return { ready: true };
     },
   );

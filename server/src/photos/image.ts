@@ -1,8 +1,12 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { LIMITS } from '@retail-loss/domain/limits';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
+
+// A file of a few kilobytes can take 300 MB to decode. The app's own photos wait for none of those.
+const inTurn = { resized: pLimit(4), large: pLimit(1) };
 
 sharp.cache(false);
 
@@ -17,7 +21,8 @@ export async function checkImage(bytes: Buffer): Promise<string> {
   const { format, width, height } = await image.metadata().catch(unreadable);
   if (!FORMATS.includes(format)) unreadable();
   if (width * height > LIMITS.photoPixels) throw new Refusal('photo_too_large');
+  const size = Math.max(width, height) > LIMITS.photoLongEdge ? 'large' : 'resized';
   // A cut-off file has a good header, so every pixel is decoded. One channel is enough to keep.
-  await image.extractChannel(0).raw().toBuffer().catch(unreadable);
+  await inTurn[size](() => image.extractChannel(0).raw().toBuffer().catch(unreadable));
   return `image/${format}`;
 }

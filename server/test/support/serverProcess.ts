@@ -1,30 +1,52 @@
-import { spawn } from 'node:child_process';
+import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+type Settings = Record<string, string>;
 
-/** The server's own command in a process of its own. Rejects with its output if it won't start. */
-export async function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, 'start'], {
-    env: { PORT: '0', ...env },
-  });
+/** The compiled command, which `buildServer` brings up to date before the tests start. */
+const COMPILED = [process.execPath, fileURLToPath(new URL('../../dist/main.js', import.meta.url))];
+
+/** Runs `retail-loss` to its end. */
+export async function runCommand(env: Settings, ...args: string[]) {
+  const child = spawn(COMPILED[0], [COMPILED[1], ...args], { env });
+  const [output, errors, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { code, output, errors };
+}
+
+/** `retail-loss start` in a process of its own. Rejects with its output if it won't start. */
+export async function spawnServer(
+  env: Settings,
+  { command = COMPILED, ...options }: SpawnOptions & { command?: string[] } = {},
+) {
+  const [program, ...args] = command;
+  const child = spawn(program, [...args, 'start'], { ...options, env: { PORT: '0', ...env } });
   const closed = once(child, 'close');
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text) => {
-        output += text;
+      stream.setEncoding('utf8').on('data', (chunk) => {
+        output += chunk;
         const address = /running at (\S+)\n/.exec(output)?.[1];
         if (address) resolve(address);
       });
     }
-    void closed.then(([code]) => reject(new Error(`Exit code ${code}: ${output}`)));
+    closed.then(([code]) => reject(new Error(`Exit code ${code}: ${output}`)), reject);
   });
   return {
     url,
     pid: child.pid,
     output: () => output,
+    signal: (signal: NodeJS.Signals) => void child.kill(signal),
+    /** The most memory that it has held so far. Linux only. */
+    peakMegabytes: () =>
+      Number(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, 'utf8'))[1]) / 1024,
     /** Gives the exit code, which is null after SIGKILL. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
@@ -32,3 +54,4 @@ export async function spawnServer(env: Record<string, string>) {
     },
   };
 }
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;

@@ -29,6 +29,7 @@ export async function startServer({
     DATA_DIR: dataDir,
     WEB_ROOT: webRoot,
     LOG_LEVEL: 'error',
+    SIGN_INS_PER_MINUTE: '1000000',
     ...env,
   });
   const server = await runServer(config, {

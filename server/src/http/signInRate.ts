@@ -1,0 +1,18 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE } from '@retail-loss/domain/durations';
+import type { FastifyInstance } from 'fastify';
+
+/** Each of these hashes a password or sends a mail for someone who is not signed in. */
+const COSTLY = /^\/api\/auth\/(signup|login|code|verify)$/;
+
+/** Keeps one network address from taking the whole process. Guessing is limited per account. */
+export async function limitSignInRate(api: FastifyInstance): Promise<void> {
+  await api.register(rateLimit, { global: false });
+  const onRequest = api.rateLimit({
+    max: api.services.config.SIGN_INS_PER_MINUTE,
+    timeWindow: MINUTE,
+  });
+  api.addHook('onRoute', (route) => {
+    if (COSTLY.test(route.url)) route.onRequest = [route.onRequest ?? [], onRequest].flat();
+  });
+}
