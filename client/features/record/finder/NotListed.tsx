@@ -1,5 +1,6 @@
 import type { Item } from '@retail-loss/domain/schemas/item';
-import { type ReactElement } from 'react';
+import { looksScanned } from '@retail-loss/domain/typedScans';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -10,6 +11,10 @@ import { useOnline, useSyncStatus } from '@/store/sync';
 import { useCan } from '@/store/workspace';
 import type { Search } from './search';
 
+const ItemSheet = lazy(async () => ({
+  default: (await import('@/features/catalogue/ItemSheet')).ItemSheet,
+}));
+
 interface NotListedProps {
   /** A blank search stands for a catalogue with no items. */
   search: Search;
@@ -19,12 +24,19 @@ interface NotListedProps {
   onDraft?: () => void;
 }
 
+function prefillFor({ text, code }: Search): { name?: string; barcode?: string; sku?: string } {
+  if (code) return code;
+  const typed = text.trim();
+  return /^\d+$/.test(typed) && looksScanned(typed) ? { barcode: typed } : { name: typed };
+}
+
 /** The ways on when the item isn't in the catalogue: add it, or keep the loss as a draft. */
-export function NotListed({ search, matched, onDraft }: NotListedProps): ReactElement {
+export function NotListed({ search, matched, onAdded, onDraft }: NotListedProps): ReactElement {
   const { t } = useTranslation();
   const manages = useCan('editSetup');
   const online = useOnline();
   const arriving = useSyncStatus(({ firstSync }) => firstSync?.stage === 'catalogue');
+  const [adding, setAdding] = useState(false);
   const text = search.text.trim();
   const canAdd = manages && online;
 
@@ -36,6 +48,14 @@ export function NotListed({ search, matched, onDraft }: NotListedProps): ReactEl
   };
   const ways = (
     <>
+      {canAdd && (
+        <Button
+          variant={matched ? 'plain' : 'primary'}
+          icon="plus"
+          label={t('record.addItem')}
+          onPress={() => setAdding(true)}
+        />
+      )}
       {onDraft && (
         <Button
           variant={matched || canAdd ? 'plain' : 'primary'}
@@ -65,6 +85,18 @@ export function NotListed({ search, matched, onDraft }: NotListedProps): ReactEl
           {ways}
         </EmptyState>
       )}
+      <Suspense>
+        {adding && (
+          <ItemSheet
+            initial={prefillFor(search)}
+            onSaved={(item) => {
+              setAdding(false);
+              onAdded(item);
+            }}
+            onClose={() => setAdding(false)}
+          />
+        )}
+      </Suspense>
     </>
   );
 }
