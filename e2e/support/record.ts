@@ -5,6 +5,10 @@ import { button, field, wording } from './actions';
 export const itemButton = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name.replace(/\W/g, '\\$&')},`) });
 
+/** An item among the search results, which unlike its tile names the category. */
+export const resultButton = (page: Page, name: string) =>
+  itemButton(page, name).filter({ hasText: ' · ' });
+
 /** Taps the keypad's keys. */
 export async function tapKeys(page: Page, keys: string) {
   for (const key of keys) await button(page, key).click();
@@ -18,16 +22,19 @@ export async function chooseItem(page: Page, name = 'Milk') {
   await expect(search.or(open)).toBeVisible();
   if (!(await search.isVisible())) await open.click();
   await search.fill(name);
-  await itemButton(page, name).click();
+  await resultButton(page, name).click();
   await expect(field(page, common.fields.quantity)).toBeVisible();
 }
 
 /** Picks a reason or sector by name, from its chip or from the picker. */
 export async function chooseEntry(page: Page, list: 'reasons' | 'sectors', name: string) {
   const choice = page.getByRole('radio', { name, exact: true });
-  if (!(await choice.isVisible()))
-    await button(page, (await wording(page)).record[list].more).click();
-  await choice.click();
+  const more = button(page, (await wording(page)).record[list].more);
+  await expect(more).toBeVisible();
+  if (await choice.isVisible()) return choice.click();
+  await more.click();
+  await page.getByRole('dialog').getByRole('radio', { name, exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 /** Saves the filled form, with the first reason where none is chosen, and waits for the blank one. */

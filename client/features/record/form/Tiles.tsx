@@ -26,7 +26,7 @@ interface TilesProps {
 
 const MOST_TILES = 12;
 /** What the title, the search, the closing list and the day's total take of the height. */
-const OTHER_HEIGHT = 290;
+const OTHER_HEIGHT = 280;
 const TILE_PITCH = 88;
 
 export const Tiles = memo(function Tiles({ onPick, offersClosing }: TilesProps): ReactElement {
