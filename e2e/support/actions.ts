@@ -59,3 +59,5 @@ export async function expectAccessible(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`);
   expect(serious).toEqual([]);
 }
+
+export const syncChip = (page: Page, status: string) => button(page, `Sync status: ${status}`);
