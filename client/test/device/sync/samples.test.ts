@@ -1,19 +1,11 @@
 import { toIso } from '@retail-loss/domain/durations';
 import { momentOf } from '@retail-loss/domain/periods';
-import { parse } from 'csv-parse/sync';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { losses } from '@/db/schema';
 import { countsInTotals, moneySum, quantitySum } from '@/db/totals';
 import { addMember } from '../../../../server/test/support/shop';
+import { readConvenienceStore, SAMPLES_DIR } from '../support/convenienceStore';
 import { setStage } from '../support/stage';
-
-const { SAMPLES_DIR } = process.env;
-
-async function readSample(name: string) {
-  return parse(await readFile(join(SAMPLES_DIR, name)), { columns: true });
-}
 
 describe.skipIf(!SAMPLES_DIR)('a real convenience store', () => {
   const stage = setStage();
@@ -21,28 +13,22 @@ describe.skipIf(!SAMPLES_DIR)('a real convenience store', () => {
   test('104 losses recorded offline total R$ 9,573.90 and 2,113 un on a second device', async () => {
     const { shop, switchboard } = stage;
     const phone = await stage.phoneOf(shop.admin);
+    const store = await readConvenienceStore();
     const items = new Map();
-    for (const row of await readSample('br-convenience-costs.csv')) {
-      const { data } = await phone.workspace.api.post('/items', {
-        name: row.Produto,
-        sku: row['COD VIP'],
-        unitCost: row['Custo Unitário'],
-        unit: 'un',
+    for (const item of store.items) {
+      const created = await phone.workspace.api.post('/items', {
+        ...item,
         categoryId: shop.category.id,
       });
-      items.set(row.Produto, data);
+      items.set(item.name, created.data);
     }
     await phone.workspace.engine.pullSetup();
     expect(items.size).toBe(25);
 
     switchboard.set('offline');
-    for (const row of await readSample('br-convenience-losses.csv')) {
-      if (!(Number(row.Quebra) > 0)) continue;
-      const occurredAt = toIso(momentOf(row.Data, '12:00', shop.company.timeZone));
-      await phone.record(
-        { ...shop, item: items.get(row.Produto) },
-        { quantity: row.Quebra, occurredAt },
-      );
+    for (const { itemName, day, quantity } of store.losses) {
+      const occurredAt = toIso(momentOf(day, '12:00', shop.company.timeZone));
+      await phone.record({ ...shop, item: items.get(itemName) }, { quantity, occurredAt });
     }
     await phone.trySync();
     await phone.restart();
