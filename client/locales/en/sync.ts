@@ -16,7 +16,7 @@ export const sync = {
     synced: 'Everything on this device is on the server.',
     loading: 'This device is getting the company’s data.',
     offline: 'You can keep recording. Losses are sent when the connection returns.',
-    failing: 'The server gave an error. The app keeps trying.',
+    failing: 'The last sync failed. The app keeps trying.',
     pending: 'Saved on this device, and sent as soon as the server can be reached.',
     attention: 'The server did not accept these. They stay on this device until you decide.',
   },
@@ -87,7 +87,7 @@ export const sync = {
     install: 'Install the app',
     installHint: 'It opens from your home screen, also without a connection.',
     evictable:
-      'This browser may clear the app’s data when it runs short of space. Installing the app prevents that.',
+      'This browser may clear the app’s data when it runs short of space. Installing the app makes that much less likely.',
   },
   storageFull:
     'This device has no space left, so nothing was saved. Free some space and try again.',

@@ -18,14 +18,14 @@ export const sync: Messages['sync'] = {
     synced: 'Tudo o que há neste aparelho já está no servidor.',
     loading: 'Este aparelho está baixando os dados da empresa.',
     offline: 'Pode continuar registrando. As perdas são enviadas quando a conexão voltar.',
-    failing: 'O servidor respondeu com um erro. O app continua tentando.',
+    failing: 'A última sincronização falhou. O app continua tentando.',
     pending: 'Está tudo salvo neste aparelho e será enviado assim que o servidor responder.',
     attention: 'O servidor não aceitou estes registros. Eles ficam aqui até você decidir.',
   },
   connection: 'Conexão',
   connected: 'Conectado',
   waiting: 'Aguardando envio',
-  lastSynced: 'Última sincronização',
+  lastSynced: 'Última vez',
   never: 'Nunca',
   nextTry: 'Próxima tentativa',
   firstSync: {
@@ -89,7 +89,7 @@ export const sync: Messages['sync'] = {
     install: 'Instalar o app',
     installHint: 'Ele abre pela tela inicial, mesmo sem conexão.',
     evictable:
-      'Este navegador pode apagar os dados do app se ficar sem espaço. Instalar o app evita isso.',
+      'Este navegador pode apagar os dados do app se ficar sem espaço. Instalar o app reduz muito esse risco.',
   },
   storageFull: 'O aparelho está sem espaço e nada foi salvo. Libere espaço e tente de novo.',
   signedOut: {
