@@ -9,7 +9,7 @@ async function read(content, options = {}) {
   const brief = (list) => list.map(({ row, code }) => [row, code]);
   return {
     columns: layout.columns,
-    items: drafts.map(({ line, rounded, ...fields }) => fields),
+    items: drafts.map((draft) => ({ ...draft, line: undefined })),
     of: (field) => drafts.map((draft) => draft[field]),
     errors: brief(notes.errors),
     warnings: brief(notes.warnings),

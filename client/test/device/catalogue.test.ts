@@ -22,8 +22,10 @@ const AWKWARD_ITEMS = [
 
 async function contentsOf(person) {
   const categories = (await pullAll(person, 'categories')).rows;
-  return (await pullAll(person, 'items')).rows.map(({ id, companyId, categoryId, ...item }) => ({
+  return (await pullAll(person, 'items')).rows.map(({ categoryId, ...item }) => ({
     ...item,
+    id: undefined,
+    companyId: undefined,
     category: categories.find((category) => category.id === categoryId).name,
   }));
 }
