@@ -1,3 +1,4 @@
+import { CATALOGUE_COLUMNS } from '@retail-loss/domain/catalogueFile';
 import { itemFormSchema, itemToForm } from '@retail-loss/domain/itemForm';
 import { LANGUAGES } from '@retail-loss/domain/languages';
 import { expect, test } from 'vitest';
@@ -60,7 +61,7 @@ test.each(LANGUAGES)('an export in %s imports back unchanged', async (language) 
 test.each(LANGUAGES)('every column of the template in %s is recognised', async (language) => {
   const template = templateCsv(i18n.getFixedT(language), language);
   const { columns } = await ok(importFile(stage.shop.admin, `${template}Tea`, { dryRun: true }));
-  expect(Object.values(columns).filter(Boolean)).toEqual(template.trim().split(/[,;]/));
+  expect(CATALOGUE_COLUMNS.map((field) => columns[field])).toEqual(template.trim().split(/[,;]/));
 });
 
 test('the form reads amounts in its language, and blanks as unknown', () => {
