@@ -2,9 +2,8 @@ import { sumMoney } from '@retail-loss/domain/amounts';
 import { DAY } from '@retail-loss/domain/durations';
 import { LIMITS } from '@retail-loss/domain/limits';
 import { sql } from 'drizzle-orm';
-import { constants, deflateRawSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
-import { buildWorkbook, hasSamples, importFile, readSample } from './support/importFiles';
+import { buildWorkbook, hasSamples, importFile, readSample, zipBomb } from './support/importFiles';
 import { ok } from './support/people';
 import { addMember, createShop, pullAll } from './support/shop';
 import { startServer, testClock } from './support/testServer';
@@ -149,20 +148,6 @@ test('a failure after thousands of rows leaves none of them, and no category', a
   expect(await shop.feed('items')).toHaveLength(1);
   expect(await shop.feed('categories')).toHaveLength(1);
 });
-
-/** A small archive whose one file unpacks to 3 GB, and claims `statedSize`. */
-function zipBomb(statedSize) {
-  const block = deflateRawSync(Buffer.alloc(8 << 20), { finishFlush: constants.Z_FULL_FLUSH });
-  const data = Buffer.concat([...Array(384).fill(block), deflateRawSync('')]);
-  const name = Buffer.from('xl/worksheets/sheet1.xml');
-  const header = Buffer.alloc(30);
-  header.writeUInt32LE(0x04034b50, 0);
-  header.writeUInt16LE(8, 8);
-  header.writeUInt32LE(data.length, 18);
-  header.writeUInt32LE(statedSize, 22);
-  header.writeUInt16LE(name.length, 26);
-  return Buffer.concat([header, name, data]);
-}
 
 describe('a refusal names its cause and changes nothing', async () => {
   const shop = await openShop();

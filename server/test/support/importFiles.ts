@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { constants, deflateRawSync } from 'node:zlib';
 import type { Person } from './people';
 
 export function importFile(person: Person, content: string | Uint8Array, options?: object) {
@@ -48,4 +49,18 @@ export function buildWorkbook(...sheets: (Value[][] | string)[]) {
     Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])),
     { level: 1 },
   );
+}
+
+/** A small archive whose one file unpacks to 3 GB, and claims `statedSize`. */
+export function zipBomb(statedSize) {
+  const block = deflateRawSync(Buffer.alloc(8 << 20), { finishFlush: constants.Z_FULL_FLUSH });
+  const data = Buffer.concat([...Array(384).fill(block), deflateRawSync('')]);
+  const name = Buffer.from('xl/worksheets/sheet1.xml');
+  const header = Buffer.alloc(30);
+  header.writeUInt32LE(0x04034b50, 0);
+  header.writeUInt16LE(8, 8);
+  header.writeUInt32LE(data.length, 18);
+  header.writeUInt32LE(statedSize, 22);
+  header.writeUInt16LE(name.length, 26);
+  return Buffer.concat([header, name, data]);
 }
