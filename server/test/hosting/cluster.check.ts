@@ -36,6 +36,11 @@ const balancer = {
 const image = await buildImage();
 const idsOf = (rows) => rows.map(({ id }) => id).sort();
 
+function fewAtOnce(list, work) {
+  const limit = pLimit(8);
+  return Promise.all(list.map((one, index) => limit(work, one, index)));
+}
+
 async function openCompany() {
   const shop = await createShop(balancer);
   const goal = { categoryId: shop.category.id, monthlyMax: '10', active: true };
@@ -72,8 +77,7 @@ async function expectWhole({ recorded, photos }, admin) {
 }
 
 test(`${COMPANIES * 4} devices lose nothing while a server is killed and PostgreSQL crashes`, async () => {
-  const few = pLimit(8);
-  const companies = await few.map(Array.from({ length: COMPANIES }), openCompany);
+  const companies = await fewAtOnce(Array.from({ length: COMPANIES }), openCompany);
   const until = Date.now() + DURATION;
   const faults = async () => {
     await sleep(DURATION / 4);
@@ -87,7 +91,7 @@ test(`${COMPANIES * 4} devices lose nothing while a server is killed and Postgre
     ...companies.flatMap((one) => one.phones.map((phone) => keepRecording(one, phone, until))),
   ]);
 
-  await few.map(companies, async (company, index) => {
+  await fewAtOnce(companies, async (company, index) => {
     const { shop, phones, recorded } = company;
     for (const phone of [...phones, phones[0]]) {
       await expect.poll(phone.trySync, { timeout: 60_000 }).toBeNull();
