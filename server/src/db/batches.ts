@@ -2,6 +2,16 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+/** Types whose values hold no comma, space, quote or brace. */
+const NEVER_QUOTED = /^(uuid|numeric|bigint|integer|boolean|timestamp)/;
+
+/** The driver would escape each value by itself, which most types can do without. */
+function arrayOf(column: PgColumn, values: unknown[]): SQL {
+  const type = column.getSQLType();
+  const array = NEVER_QUOTED.test(type) ? `{${values.map(String).join()}}` : values;
+  return sql`${sql.param(array)}::${sql.raw(type)}[]`;
+}
+
 /** Whole rows as one array for each column, for `insert(table).select(…)`. Far faster than `values`. */
 export function unnested<Table extends PgTable>(
   table: Table,
@@ -11,7 +21,7 @@ export function unnested<Table extends PgTable>(
     const values = rows.map((row: Record<string, unknown>) =>
       row[key] === null ? null : column.mapToDriverValue(row[key]),
     );
-    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+    return arrayOf(column, values);
   });
   return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
 }
@@ -27,5 +37,5 @@ export function incomingValues(table: PgTable): Record<string, SQL> {
 
 /** Like `inArray`, with one parameter however many values there are. */
 export function isAnyOf(column: PgColumn, values: Iterable<string>): SQL {
-  return sql`${column} = any(${sql.param([...new Set(values)])}::${sql.raw(column.getSQLType())}[])`;
+  return sql`${column} = any(${arrayOf(column, [...new Set(values)])})`;
 }
