@@ -14,9 +14,10 @@ function pathOf(name: string): string {
 }
 
 /** wa-sqlite's file system for several tabs, with the gaps closed that could cost a commit. */
-export async function createFileSystem(name: string, module: unknown): Promise<SQLiteVFS> {
+export function createFileSystem(name: string, module: unknown): SQLiteVFS {
   waitForClosingTabs();
-  const vfs = await whenFileIsFree(() => OPFSCoopSyncVFS.create(name, module));
+  // `create` would also make temporary files. We need none, and a full quota would refuse them.
+  const vfs = new OPFSCoopSyncVFS(name, module);
   // The default of 64 is too short for a name made of two ids.
   vfs.mxPathname = 256;
   const access = vfs.jAccess.bind(vfs);

@@ -16,7 +16,5 @@ declare module '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js' {
     jDelete(name: string, syncFolder: number): number;
     jWrite(file: number, data: Uint8Array, offset: number): number;
   }
-  export const OPFSCoopSyncVFS: {
-    create(name: string, module: unknown): Promise<OPFSCoopSyncVFS>;
-  };
+  export const OPFSCoopSyncVFS: new (name: string, module: unknown) => OPFSCoopSyncVFS;
 }

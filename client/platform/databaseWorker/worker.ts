@@ -20,7 +20,7 @@ let database: number;
 async function open(name: string, key: string): Promise<void> {
   const module = (await createModule()) as WasmModule;
   sqlite = Factory(module);
-  sqlite.vfs_register(await createFileSystem(FILE_SYSTEM, module), true);
+  sqlite.vfs_register(createFileSystem(FILE_SYSTEM, module), true);
   // Puts the cipher in front of the file system, as the default.
   const code = module.ccall(
     'sqlite3mc_vfs_create',
