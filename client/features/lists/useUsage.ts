@@ -1,6 +1,5 @@
 import type { EntryList } from '@retail-loss/domain/entryChoices';
 import { recentSince, usageWithMerges, type Usage } from '@retail-loss/domain/entryUsage';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { readUsage } from '@/db/entryUsage';
 import { useLocalQuery } from '@/store/localQuery';
@@ -13,14 +12,12 @@ export type UsageOf = (id: string) => Usage;
 export function useUsage(entries: EntryList | undefined): UsageOf | undefined {
   const since = recentSince(useWorkspace().clock.now(), useCompany().timeZone);
   const enabled = useSyncStatus(({ firstSync }) => firstSync === null);
+  // Nothing is kept, so that figures read from half a history never show for a moment.
   const own = useLocalQuery(
-    ['entryUsage', since],
+    ['entryUsage', since, enabled],
     ['losses', 'items'],
     (db) => readUsage(db, since),
-    { enabled, placeholderData: keepPreviousData },
+    { enabled, gcTime: 0 },
   ).data;
-  return useMemo(
-    () => (enabled && entries && own ? usageWithMerges(entries, own) : undefined),
-    [enabled, entries, own],
-  );
+  return useMemo(() => entries && own && usageWithMerges(entries, own), [entries, own]);
 }
