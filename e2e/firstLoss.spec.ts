@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { newEmail, PASSWORD } from '../server/test/support/people';
 import { button, expectAccessible, field, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { chooseEntry, tapKeys } from './support/record';
+import { chooseEntry, itemButton, tapKeys } from './support/record';
 
 const MOST_TAPS = 20;
 
@@ -36,6 +36,17 @@ async function startLossOfNewItem(page: Page) {
   await type(field(page, 'Unit cost'), '4.50');
 }
 
+/** Where the form doesn't go on with the new item by itself, its tile costs one more tap. */
+async function saveItem(page: Page) {
+  await button(page.getByRole('dialog'), 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(async () => {
+    const tile = itemButton(page, 'Milk');
+    if (await tile.isVisible()) await tile.click({ timeout: 2000 });
+    await expect(field(page, 'Quantity')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+}
+
 async function finishLoss(page: Page) {
   await chooseEntry(page, 'reasons', 'Expiration');
   await button(page, 'Save').click();
@@ -50,7 +61,7 @@ test('a new user who takes the starter set saves a loss within 20 taps', async (
   await button(page, 'Add').click();
   await startLossOfNewItem(page);
   await page.getByRole('combobox', { name: 'Category' }).selectOption('Dairy and cold cuts');
-  await button(page.getByRole('dialog'), 'Save').click();
+  await saveItem(page);
   await expect(page.getByRole('radio', { name: 'Deli and dairy' })).toBeChecked();
   await tapKeys(page, '3');
   await finishLoss(page);
@@ -61,7 +72,7 @@ test('a new user who takes the starter set saves a loss within 20 taps', async (
 test('so does one who ignores it, and adds a sector from inside the form', async ({ page }) => {
   const taps = await signUpWithCompany(page);
   await startLossOfNewItem(page);
-  await button(page.getByRole('dialog'), 'Save').click();
+  await saveItem(page);
   await tapKeys(page, '3');
   await button(page, 'Add a sector').click();
   await type(field(page, 'Search or add a sector'), 'Cold room');

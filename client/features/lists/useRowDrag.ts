@@ -9,7 +9,9 @@ import {
 
 /** A row held this close to an edge scrolls the list, faster the further it goes. */
 const EDGE_ROWS = 0.5;
-const SCROLL_RATE = 0.2;
+const SCROLL_PER_MILLISECOND = 0.012;
+/** A slow device scrolls as far in a second, but a stalled frame makes no leap. */
+const LONGEST_FRAME = 200;
 
 export interface Drag {
   from: number;
@@ -53,13 +55,13 @@ export function useRowDrag<Row>(
     Math.max(0, Math.min(count - 1, Math.round((held.top + view.current.offset) / rowHeight)));
 
   // The list must go on scrolling under a finger that rests at its edge.
-  const follow = (): void => {
+  const follow = (elapsed: number): void => {
     const held = hold.current;
     if (!held) return;
     const edge = rowHeight * EDGE_ROWS;
     const lowest = view.current.height - rowHeight - edge;
     const beyond = Math.min(0, held.top - edge) + Math.max(0, held.top - lowest);
-    if (beyond !== 0) scrollBy(beyond * SCROLL_RATE);
+    if (beyond !== 0) scrollBy(beyond * SCROLL_PER_MILLISECOND * elapsed);
     const to = placeOf(held);
     if (to !== held.to) setDrag({ from: held.from, to: (held.to = to) });
   };
@@ -67,8 +69,10 @@ export function useRowDrag<Row>(
   latestFollow.current = follow;
   useEffect(() => {
     if (!dragging) return;
-    let frame = requestAnimationFrame(function step() {
-      latestFollow.current();
+    let last: number | undefined;
+    let frame = requestAnimationFrame(function step(now) {
+      latestFollow.current(Math.min(now - (last ?? now), LONGEST_FRAME));
+      last = now;
       frame = requestAnimationFrame(step);
     });
     return () => cancelAnimationFrame(frame);
