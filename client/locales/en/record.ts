@@ -59,7 +59,8 @@ export const record = {
     large: 'That is a lot of {{name}} for one loss.',
     value: 'At cost, this loss of {{name}} is {{usual}}.',
     use: 'Use {{amount}}',
-    keep: 'Keep {{amount}}',
+    correct: 'Correct it',
+    keep: 'Yes, {{amount}} is right',
   },
   draft: {
     kinds: { waiting: 'Draft', form: 'Not saved', edit: 'Changes not saved', closing: 'Not saved' },

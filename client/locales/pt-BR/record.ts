@@ -63,7 +63,8 @@ export const record: Messages['record'] = {
     large: 'É muito para uma só perda de {{name}}.',
     value: 'Pelo custo, esta perda de {{name}} é de {{usual}}.',
     use: 'Usar {{amount}}',
-    keep: 'Manter {{amount}}',
+    correct: 'Corrigir',
+    keep: 'Sim, é {{amount}} mesmo',
   },
   draft: {
     kinds: {

@@ -88,7 +88,7 @@ function ClosingList({ form, choices }: { form: ClosingStore; choices: Choices }
     </>
   );
   return (
-    <Pane footer={footer}>
+    <Pane ruled footer={footer}>
       <ItemFinder
         focusing={false}
         search={search}

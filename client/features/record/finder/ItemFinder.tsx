@@ -1,7 +1,7 @@
 import type { Item } from '@retail-loss/domain/schemas/item';
 import { looksScanned } from '@retail-loss/domain/typedScans';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import type { Db } from '@/db/localDb';
 import { ScanButton } from '@/features/scanning/ScanButton';
 import { useLocalQuery } from '@/store/localQuery';
 import { useWorkspace } from '@/store/workspace';
+import { AddingItem } from './AddingItem';
 import { FoundItems } from './FoundItems';
 import { NotListed } from './NotListed';
 import { NO_SEARCH, type Search } from './search';
@@ -20,6 +21,7 @@ import { NO_SEARCH, type Search } from './search';
 interface ItemFinderProps {
   search: Search;
   onSearch: (search: Search) => void;
+  /** Also clears the search. */
   onPick: (item: Item) => void;
   onScan: (code: string) => void;
   /** Goes on without an item. */
@@ -32,17 +34,18 @@ interface ItemFinderProps {
 
 /** A screenful, which keeps each keystroke cheap. */
 const FIRST_RESULTS = 8;
+const FIRST_VIEW = { limit: FIRST_RESULTS, place: 0 };
 const MORE_RESULTS = 60;
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** The search field and the scan button, over their results. */
 export function ItemFinder(props: ItemFinderProps): ReactElement {
-  const { search, onSearch, onScan, onDraft, focusing } = props;
+  const { search, onSearch, onPick, onScan, onDraft, focusing } = props;
   const { t } = useTranslation();
   const { db } = useWorkspace();
   const wide = useIsWide();
   const field = useRef<TextInput>(null);
-  const [{ limit, place }, setView] = useState({ limit: FIRST_RESULTS, place: 0 });
+  const [{ limit, place }, setView] = useState(FIRST_VIEW);
   const text = search.text.trim();
 
   // An unknown code is not searched for, since the start of another item's code is no match.
@@ -61,14 +64,17 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   }, [focusing, wide]);
 
   const type = (typed: string): void => {
-    if (limit !== FIRST_RESULTS || place !== 0) setView({ limit: FIRST_RESULTS, place: 0 });
+    setView(FIRST_VIEW);
     onSearch({ ...NO_SEARCH, text: typed });
   };
-  const pick = (item: Item): void => {
-    Keyboard.dismiss();
-    type('');
-    props.onPick(item);
-  };
+  const pick = useCallback(
+    (item: Item): void => {
+      Keyboard.dismiss();
+      setView(FIRST_VIEW);
+      onPick(item);
+    },
+    [onPick],
+  );
   // Enter can come before the results do, so it searches for itself.
   const submit = async (typed: string): Promise<void> => {
     if (!typed) return;
@@ -83,38 +89,40 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   };
 
   return (
-    <Column gap="md" style={styles.finder}>
-      <Row>
-        <Column grow>
-          <SearchField
-            ref={field}
-            label={t('record.search')}
-            value={search.text}
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onChangeText={type}
-            onKeyPress={({ nativeEvent }) => step(nativeEvent.key)}
-            onSubmitEditing={({ nativeEvent }) => void submit(nativeEvent.text.trim())}
+    <AddingItem onAdded={pick}>
+      <Column gap="md" style={styles.finder}>
+        <Row>
+          <Column grow>
+            <SearchField
+              ref={field}
+              label={t('record.search')}
+              value={search.text}
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              onChangeText={type}
+              onKeyPress={({ nativeEvent }) => step(nativeEvent.key)}
+              onSubmitEditing={({ nativeEvent }) => void submit(nativeEvent.text.trim())}
+            />
+          </Column>
+          <ScanButton onScan={onScan} />
+        </Row>
+        <ErrorNotice error={error} />
+        {found && found.length > 0 && (
+          <FoundItems items={found} limit={limit} marked={wide ? place : -1} onPick={pick} />
+        )}
+        {more && limit === FIRST_RESULTS && (
+          <Button
+            variant="plain"
+            label={t('record.moreResults')}
+            onPress={() => setView({ limit: MORE_RESULTS, place })}
           />
-        </Column>
-        <ScanButton onScan={onScan} />
-      </Row>
-      <ErrorNotice error={error} />
-      {found && found.length > 0 && (
-        <FoundItems items={found} limit={limit} marked={wide ? place : -1} onPick={pick} />
-      )}
-      {more && limit === FIRST_RESULTS && (
-        <Button
-          variant="plain"
-          label={t('record.moreResults')}
-          onPress={() => setView({ limit: MORE_RESULTS, place })}
-        />
-      )}
-      {found && (!more || limit === MORE_RESULTS) && (
-        <NotListed search={search} matched={found.length > 0} onAdded={pick} onDraft={onDraft} />
-      )}
-      <View style={found ? styles.hidden : styles.finder}>{props.children}</View>
-    </Column>
+        )}
+        {found && (!more || limit === MORE_RESULTS) && (
+          <NotListed search={search} matched={found.length > 0} onDraft={onDraft} />
+        )}
+        <View style={found ? styles.hidden : styles.finder}>{props.children}</View>
+      </Column>
+    </AddingItem>
   );
 }
 

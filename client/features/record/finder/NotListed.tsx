@@ -1,6 +1,4 @@
-import type { Item } from '@retail-loss/domain/schemas/item';
-import { looksScanned } from '@retail-loss/domain/typedScans';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -9,34 +7,24 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { useOnline, useSyncStatus } from '@/store/sync';
 import { useCan } from '@/store/workspace';
+import { AddItemContext } from './AddingItem';
 import type { Search } from './search';
-
-const ItemSheet = lazy(async () => ({
-  default: (await import('@/features/catalogue/ItemSheet')).ItemSheet,
-}));
 
 interface NotListedProps {
   /** A blank search stands for a catalogue with no items. */
   search: Search;
   /** Other items match, so the ways out take only a line. */
   matched?: boolean;
-  onAdded: (item: Item) => void;
   onDraft?: () => void;
 }
 
-function prefillFor({ text, code }: Search): { name?: string; barcode?: string; sku?: string } {
-  if (code) return code;
-  const typed = text.trim();
-  return /^\d+$/.test(typed) && looksScanned(typed) ? { barcode: typed } : { name: typed };
-}
-
 /** The ways on when the item isn't in the catalogue: add it, or keep the loss as a draft. */
-export function NotListed({ search, matched, onAdded, onDraft }: NotListedProps): ReactElement {
+export function NotListed({ search, matched, onDraft }: NotListedProps): ReactElement {
   const { t } = useTranslation();
   const manages = useCan('editSetup');
   const online = useOnline();
   const arriving = useSyncStatus(({ firstSync }) => firstSync?.stage === 'catalogue');
-  const [adding, setAdding] = useState(false);
+  const addItem = useContext(AddItemContext);
   const text = search.text.trim();
   const canAdd = manages && online;
 
@@ -53,7 +41,7 @@ export function NotListed({ search, matched, onAdded, onDraft }: NotListedProps)
           variant={matched ? 'plain' : 'primary'}
           icon="plus"
           label={t('record.addItem')}
-          onPress={() => setAdding(true)}
+          onPress={() => addItem?.(search)}
         />
       )}
       {onDraft && (
@@ -65,39 +53,23 @@ export function NotListed({ search, matched, onAdded, onDraft }: NotListedProps)
       )}
     </>
   );
-  return (
-    <>
-      {matched ? (
-        <Row wrap gap="xs" style={styles.line}>
-          {(canAdd || onDraft) && (
-            <AppText variant="small" tone="secondary">
-              {t('record.notListed')}
-            </AppText>
-          )}
-          {ways}
-        </Row>
-      ) : (
-        <EmptyState
-          icon={text ? 'search' : 'package'}
-          title={text ? t('record.noMatch.title', { text }) : t('record.noItems.title')}
-          text={explanation()}
-        >
-          {ways}
-        </EmptyState>
+  return matched ? (
+    <Row wrap gap="xs" style={styles.line}>
+      {(canAdd || onDraft) && (
+        <AppText variant="small" tone="secondary">
+          {t('record.notListed')}
+        </AppText>
       )}
-      <Suspense>
-        {adding && (
-          <ItemSheet
-            initial={prefillFor(search)}
-            onSaved={(item) => {
-              setAdding(false);
-              onAdded(item);
-            }}
-            onClose={() => setAdding(false)}
-          />
-        )}
-      </Suspense>
-    </>
+      {ways}
+    </Row>
+  ) : (
+    <EmptyState
+      icon={text ? 'search' : 'package'}
+      title={text ? t('record.noMatch.title', { text }) : t('record.noItems.title')}
+      text={explanation()}
+    >
+      {ways}
+    </EmptyState>
   );
 }
 

@@ -69,7 +69,7 @@ export const Tiles = memo(function Tiles({ onPick, offersClosing }: TilesProps):
     <Loaded query={query}>
       {(items) =>
         items.length === 0 ? (
-          <NotListed search={NO_SEARCH} onAdded={onPick} />
+          <NotListed search={NO_SEARCH} />
         ) : (
           <Column gap="md">
             <AppText variant="heading" role="heading" aria-level={2}>

@@ -1,24 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
-import { space } from '@/constants/scales';
+import { size, space } from '@/constants/scales';
+import { themedStyles } from '@/constants/theme';
 
 interface PaneProps {
   children: ReactNode;
   footer?: ReactNode;
   /** Keeps the pane mounted, so that it is back at once. */
   hidden?: boolean;
+  /** Draws a line over the footer, for a list that scrolls under it. */
+  ruled?: boolean;
 }
 
 /** A scrolling body over a pinned footer, set tighter than a page to make room for the keypad. */
-export function Pane({ children, footer, hidden }: PaneProps): ReactElement {
+export function Pane({ children, footer, hidden, ruled }: PaneProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={hidden ? styles.hidden : styles.pane}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, ruled && styles.ruled]}>{footer}</View> : null}
     </View>
   );
 }
@@ -38,9 +42,10 @@ export function SaveButton({ label, failure, onPress }: SaveButtonProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   pane: { flex: 1 },
   hidden: { display: 'none' },
   body: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.md },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
-});
+  ruled: { borderTopWidth: size.border, borderColor: colors.line },
+}));

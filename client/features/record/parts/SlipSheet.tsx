@@ -23,7 +23,7 @@ export function SlipSheet({ item, slip, onAnswer }: SlipSheetProps): ReactElemen
   const footer = (
     <>
       <Button
-        label={offer ? t('record.slip.use', { amount: word(offer) }) : t('common.keepEditing')}
+        label={offer ? t('record.slip.use', { amount: word(offer) }) : t('record.slip.correct')}
         onPress={() => onAnswer(offer)}
       />
       <Button
