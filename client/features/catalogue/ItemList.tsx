@@ -1,11 +1,11 @@
 import { isZero } from '@retail-loss/domain/amounts';
 import type { Item } from '@retail-loss/domain/schemas/item';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import { TouchableCard } from '@/components/Card';
+import { LongList } from '@/components/LongList';
 import { ColorDot } from '@/components/Marks';
 import { CheckMark } from '@/components/Rows';
 import { useFormat } from '@/components/useFormat';
@@ -58,7 +58,7 @@ export function ItemList({
   };
 
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}

@@ -1,7 +1,6 @@
 import { searchEntries } from '@retail-loss/domain/entryChoices';
 import { RECENT_DAYS } from '@retail-loss/domain/entryUsage';
 import type { Entry } from '@retail-loss/domain/schemas/entry';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
+import { LongList } from '@/components/LongList';
 import { SearchField } from '@/components/SearchField';
 import { useFormat } from '@/components/useFormat';
 import { space } from '@/constants/scales';
@@ -73,7 +73,7 @@ export function ListBrowser({ list, entries, ticking, card }: ListBrowserProps):
       <View style={styles.search}>
         <SearchField label={t(`lists.${list}.search`)} value={search} onChangeText={setSearch} />
       </View>
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => card(item)}

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Layout';
+import { LongList } from '@/components/LongList';
 import { useFormat } from '@/components/useFormat';
 import { space } from '@/constants/scales';
 import type { DayHeading, ListedLoss } from '@/db/lossList';
@@ -41,7 +42,7 @@ export function LossRowList({
   const dayName = useDayName();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={rows}
       keyExtractor={(row) => ('day' in row ? String(row.day) : row.id)}

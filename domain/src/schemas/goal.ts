@@ -18,7 +18,10 @@ export const goalSchema = z.object({
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-export const monthlyMax = money.refine((amount) => amount !== '0.00', problem('money_not_positive'));
+export const monthlyMax = money.refine(
+  (amount) => amount !== '0.00',
+  problem('money_not_positive'),
+);
 
 export const newGoalSchema = z.object({
   id: id.optional(),
