@@ -7,7 +7,8 @@ config.resolver.assetExts.push('wasm');
 // Paper would bundle a megabyte of Material icons that the app never shows.
 const PAPER_ICONS = /^(@expo|react-native)[/-]vector-icons\/MaterialCommunityIcons$/;
 // The app only validates with zod, and words the problems itself.
-const ZOD_EXTRAS = /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/;
+const ZOD_EXTRAS =
+  /\/(locales\/index|compile|(de)?serialize|from-json-schema|json-schema-\w+|deep-partial)\.c?js$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const isUnused =

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -32,7 +32,7 @@ export function Screen({ title, action, onBack = goBack, ...page }: ScreenProps)
         {title}
       </AppText>
       <Row gap="xxs" style={[styles.side, styles.end]}>
-        {action}
+        {action || <View style={styles.noAction} />}
       </Row>
     </Row>
   );
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: size.tall, paddingHorizontal: space.xs },
   // Equal sides centre the title, until a wide action needs the room.
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: size.touch },
+  noAction: { width: size.touch },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   tabBar: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.md },

@@ -1,7 +1,7 @@
+import type { Language } from '@retail-loss/domain/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en, type Messages } from './en';
-import { ptBR } from './pt-BR';
+import type { Messages } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,13 +9,26 @@ declare module 'i18next' {
   }
 }
 
+// The web loads only the language in use.
+const LOADERS: Record<Language, () => Promise<Messages>> = {
+  en: async () => (await import('./en')).en,
+  'pt-BR': async () => (await import('./pt-BR')).ptBR,
+};
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, 'pt-BR': { translation: ptBR } },
-  lng: 'en',
+  resources: {},
   initAsync: false,
   showSupportNotice: false,
   // React draws text as text, so escaping here would show the escapes.
   interpolation: { escapeValue: false },
 });
+
+let wanted: Language | undefined;
+
+export async function showLanguage(language: Language): Promise<void> {
+  wanted = language;
+  i18n.addResourceBundle(language, 'translation', await LOADERS[language]());
+  if (wanted === language) await i18n.changeLanguage(language);
+}

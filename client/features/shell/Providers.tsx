@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ConfirmHost } from '@/components/confirm';
@@ -11,7 +11,7 @@ import { SheetProvider } from '@/components/Sheet';
 import { ToastHost } from '@/components/toast';
 import { PALETTES, type Scheme } from '@/constants/colors';
 import { PAPER_THEMES } from '@/constants/theme';
-import { i18n } from '@/locales/i18n';
+import { showLanguage } from '@/locales/i18n';
 import { queryClient } from '@/store/localQuery';
 import { usePreferences } from '@/store/preferences';
 
@@ -20,17 +20,20 @@ function useChosenScheme(): Scheme {
   return usePreferences(({ theme }) => (theme === 'system' ? system : theme));
 }
 
-function useChosenLanguage(): void {
+/** Follows the chosen language, and says whether there is any text to show yet. */
+function useChosenLanguage(): boolean {
   const system = languageFor(useLocales()[0].languageTag);
   const chosen = usePreferences(({ language }) => (language === 'system' ? system : language));
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(chosen);
+  const [hasText, setHasText] = useState(false);
+  useEffect(() => {
+    void showLanguage(chosen).then(() => setHasText(true));
     if (Platform.OS === 'web') document.documentElement.lang = chosen;
   }, [chosen]);
+  return hasText;
 }
 
-export function Providers({ children }: { children: ReactNode }): ReactElement {
-  useChosenLanguage();
+export function Providers({ children }: { children: ReactNode }): ReactElement | null {
+  const hasText = useChosenLanguage();
   const scheme = useChosenScheme();
   const navigationTheme = useMemo(() => {
     const { accent, page, card, text, line } = PALETTES[scheme];
@@ -41,6 +44,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
       colors: { ...DefaultTheme.colors, ...colors },
     };
   }, [scheme]);
+  if (!hasText) return null;
   return (
     <QueryClientProvider client={queryClient}>
       <PaperProvider theme={PAPER_THEMES[scheme]}>
