@@ -6,9 +6,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/confirm';
+import { EditButton } from '@/components/EditButton';
 import { ErrorNotice } from '@/components/Notice';
 import { useFormat } from '@/components/useFormat';
-import { EditButton } from '@/features/lists/EditButton';
 import { useCompany } from '@/store/workspace';
 import { useBillingEdit } from './useBilling';
 import { useTickingNow } from './useTickingNow';

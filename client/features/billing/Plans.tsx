@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { EditButton } from '@/components/EditButton';
 import { Column, Grid, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/Marks';
 import { ErrorNotice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { showToast } from '@/components/toast';
-import { EditButton } from '@/features/lists/EditButton';
 import { useLanguage } from '@/locales/useLanguage';
 import { useBillingEdit } from './useBilling';
 

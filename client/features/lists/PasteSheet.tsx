@@ -5,6 +5,7 @@ import type { Entry } from '@retail-loss/domain/schemas/entry';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { EditButton } from '@/components/EditButton';
 import { problemText } from '@/components/errorText';
 import { Column, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/Marks';
@@ -14,7 +15,6 @@ import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useFormat } from '@/components/useFormat';
-import { EditButton } from './EditButton';
 import { viewOf, type ListContent } from './listContent';
 import { useListEdit } from './useListEdit';
 

@@ -5,6 +5,7 @@ import { STARTER_SETS, starterTwin } from '@retail-loss/domain/starterSets';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
+import { EditButton } from '@/components/EditButton';
 import { FieldError, FieldFrame } from '@/components/FieldFrame';
 import { problemText } from '@/components/errorText';
 import { Row } from '@/components/Layout';
@@ -12,7 +13,6 @@ import { ErrorNotice, Notice } from '@/components/Notice';
 import { useLanguage } from '@/locales/useLanguage';
 import { useOnline } from '@/store/sync';
 import { useCompany } from '@/store/workspace';
-import { EditButton } from './EditButton';
 import { TwinNotice } from './TwinNotice';
 import { entryIn, useListEdit } from './useListEdit';
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { addStarters } from '@/api/lists';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { EditButton } from '@/components/EditButton';
 import { Loaded } from '@/components/Loaded';
 import { ErrorNotice } from '@/components/Notice';
 import { PickerField } from '@/components/PickerField';
@@ -18,7 +19,6 @@ import { showToast } from '@/components/toast';
 import { useLanguage } from '@/locales/useLanguage';
 import { useSetupEdit } from '@/store/setupEdit';
 import { useCompany } from '@/store/workspace';
-import { EditButton } from './EditButton';
 import { useEntries } from './useEntries';
 
 /** Offers all three lists, or the one that `?list=` names. */

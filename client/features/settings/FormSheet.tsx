@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditButton } from '@/components/EditButton';
 import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { EditButton } from '@/features/lists/EditButton';
 
 interface FormSheetProps {
   title: string;

@@ -1,6 +1,7 @@
 import type { Member, NewInvite } from '@retail-loss/domain/schemas/member';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditButton } from '@/components/EditButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { RowGroup } from '@/components/Rows';
@@ -8,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
 import { useIsExpired } from '@/features/billing/useIsExpired';
-import { EditButton } from '@/features/lists/EditButton';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';

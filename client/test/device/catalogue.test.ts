@@ -3,7 +3,7 @@ import { itemFormSchema, itemToForm } from '@retail-loss/domain/itemForm';
 import { LANGUAGES } from '@retail-loss/domain/languages';
 import { expect, test } from 'vitest';
 import { catalogueCsv, templateCsv } from '@/features/catalogue/catalogueCsv';
-import { i18n } from '@/locales/i18n';
+import { wordingIn } from './support/wording';
 import { importFile } from '../../../server/test/support/importFiles';
 import { ok } from '../../../server/test/support/people';
 import { createShop, pullAll } from '../../../server/test/support/shop';
@@ -40,7 +40,7 @@ test.each(LANGUAGES)('an export in %s imports back unchanged', async (language) 
   await ok(admin.post(`/categories/${category.id}/merge`, { into: old.id }));
 
   const phone = await stage.phoneOf(admin);
-  const file = await catalogueCsv(phone.workspace.db, i18n.getFixedT(language), language);
+  const file = await catalogueCsv(phone.workspace.db, await wordingIn(language), language);
   expect(await ok(importFile(admin, file))).toMatchObject({
     created: 0,
     updated: 0,
@@ -59,7 +59,7 @@ test.each(LANGUAGES)('an export in %s imports back unchanged', async (language) 
 });
 
 test.each(LANGUAGES)('every column of the template in %s is recognised', async (language) => {
-  const template = templateCsv(i18n.getFixedT(language), language);
+  const template = templateCsv(await wordingIn(language), language);
   const { columns } = await ok(importFile(stage.shop.admin, `${template}Tea`, { dryRun: true }));
   expect(CATALOGUE_COLUMNS.map((field) => columns[field])).toEqual(template.trim().split(/[,;]/));
 });

@@ -6,7 +6,7 @@ import { findListedLoss, readLossPage } from '@/db/lossList';
 import { drizzleOver } from '@/db/localDb';
 import { lossCsv } from '@/features/losses/lossCsv';
 import { NO_FILTERS, scopeOf } from '@/features/losses/lossFilters';
-import { i18n } from '@/locales/i18n';
+import { wordingIn } from './support/wording';
 import { ok } from '../../../server/test/support/people';
 import {
   addMember,
@@ -115,7 +115,7 @@ describe('a month of losses', () => {
       { ...NO_FILTERS, sector: bakery.id },
       viewerOf(phone),
       {
-        t: i18n.getFixedT('pt-BR'),
+        t: await wordingIn('pt-BR'),
         language: 'pt-BR',
         namesOf: () => ({ ...names, operator: 'Ana' }),
       },

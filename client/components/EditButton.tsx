@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button, type ButtonProps } from './Button';
 import { useOnline } from '@/store/sync';
 
 /** The button that sends an edit. Offline it says why it can't, and the form stays as it is. */

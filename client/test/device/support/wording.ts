@@ -1,0 +1,7 @@
+import type { Language } from '@retail-loss/domain/languages';
+import { i18n, showLanguage } from '@/locales/i18n';
+
+export async function wordingIn(language: Language) {
+  await showLanguage(language);
+  return i18n.getFixedT(language);
+}
