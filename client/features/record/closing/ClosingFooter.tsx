@@ -80,7 +80,9 @@ export function ClosingFooter({ form, items, choices, onNext }: ClosingFooterPro
             {countOf(lines)}
           </AppText>
         </Column>
-        <IconButton filled icon="arrow-down" label={t('record.closing.next')} onPress={onNext} />
+        {items.length > 0 && (
+          <IconButton filled icon="arrow-down" label={t('record.closing.next')} onPress={onNext} />
+        )}
         <Button label={t('common.save')} onPress={() => saving.attempt(save)} style={styles.save} />
       </Row>
       {saving.question}

@@ -118,7 +118,10 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
           />
         )}
         {found && (!more || limit === MORE_RESULTS) && (
-          <NotListed search={search} matched={found.length > 0} onDraft={onDraft} />
+          // Not stretched, so that its buttons stay above the keyboard.
+          <View>
+            <NotListed search={search} matched={found.length > 0} onDraft={onDraft} />
+          </View>
         )}
         <View style={found ? styles.hidden : styles.finder}>{props.children}</View>
       </Column>

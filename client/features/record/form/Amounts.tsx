@@ -33,13 +33,13 @@ export function Amounts({
     <View style={styles.amounts}>
       {(['quantity', 'value'] as const).map((field) => {
         const label = t(`common.fields.${field}`);
+        const measure = field === 'value' ? symbol : item?.unit;
         const { text, error, understood } = notes[field];
         return (
           <View key={field} style={styles[field]}>
             <AmountInput
               label={label}
-              caption={field === 'value' ? `${label} (${symbol})` : label}
-              unit={field === 'quantity' ? item?.unit : undefined}
+              caption={measure ? `${label} (${measure})` : label}
               text={text}
               active={active === field}
               replacing={replacing}
