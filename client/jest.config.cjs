@@ -22,5 +22,7 @@ const forPlatform = (platform) => {
 module.exports = {
   projects: ['ios', 'android'].map(forPlatform),
   globalSetup: '<rootDir>/test/native/startServer.cjs',
+  // A running app always has a timer pending, such as a toast's or the query cache's.
+  forceExit: true,
   testTimeout: 300_000,
 };

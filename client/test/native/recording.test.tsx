@@ -29,6 +29,11 @@ async function lossesOnServer() {
   return (await axios.get(`${url}/api/losses`, { headers })).data.data;
 }
 
+// The database, the server and animations update the screen in their own time, outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterAll(async () => {
   await useSession.getState().workspace?.close();
   queryClient.clear();
@@ -66,6 +71,11 @@ test('an operator records a loss offline, and it syncs when the network returns'
   const files = readdirSync(build.folder).map((name) => readFileSync(join(build.folder, name)));
   expect(files).not.toEqual([]);
   expect(Buffer.concat(files).includes('Milk')).toBe(false);
+});
+
+test('every route loads with the phone’s modules', () => {
+  const routes = getMockContext('./app');
+  expect(routes.keys().filter((route) => !routes(route).default)).toEqual([]);
 });
 
 test('a build without SQLCipher refuses to store anything', async () => {
