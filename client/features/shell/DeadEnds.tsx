@@ -15,7 +15,7 @@ export function DeadEnd({ cause }: { cause: keyof typeof ICONS }): ReactElement 
         icon={ICONS[cause]}
         title={t(`common.${cause}.title`)}
         text={t(`common.${cause}.text`)}
-        action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+        action={{ label: t('common.goHome'), onPress: () => router.replace('/') }}
       />
     </Page>
   );
