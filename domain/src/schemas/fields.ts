@@ -32,14 +32,24 @@ export const email = z
 
 const LAST_MOMENT = Date.UTC(9999, 11, 31);
 
+const UTC_WITH_MILLISECONDS = /:\d\d\.\d{3}Z$/;
+
+function isStorableTime(value: string): boolean {
+  const at = Date.parse(value);
+  return at >= 0 && at <= LAST_MOMENT;
+}
+
+/** Devices send this form already, and printing a Date is the slowest check of an upload. */
+function inUtc(value: string): string {
+  if (UTC_WITH_MILLISECONDS.test(value) || Number.isNaN(Date.parse(value))) return value;
+  return new Date(value).toISOString();
+}
+
 /** Accepts any offset, and gives UTC with milliseconds. */
 export const time = z.iso
   .datetime({ offset: true, abort: true, ...problem('time_invalid') })
-  .refine((value) => Date.parse(value) >= 0 && Date.parse(value) <= LAST_MOMENT, {
-    abort: true,
-    ...problem('time_invalid'),
-  })
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+  .refine(isStorableTime, { abort: true, ...problem('time_invalid') })
+  .overwrite(inUtc);
 
 const DECIMAL = /^-?\d{1,20}(\.\d{1,20})?$/;
 

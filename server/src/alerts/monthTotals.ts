@@ -40,17 +40,17 @@ async function keepOnly(scope: WriteScope, month: Month, wanted: Set<string>): P
 
 /** The kept totals that the changes move. */
 function moveBy(kept: Totals, month: Month, { written, replaced }: LossChanges): Totals {
-  const moved: Totals = new Map();
+  const moved = new Map<string, InstanceType<typeof Exact>>();
   const apply = (rows: readonly LossRow[], sign: 'plus' | 'minus'): void => {
     for (const { categoryId, occurredAt, deleted, value } of rows) {
       const total = moved.get(categoryId) ?? kept.get(categoryId);
       if (!total || deleted || occurredAt < month.startsAt || occurredAt >= month.endsAt) continue;
-      moved.set(categoryId, toMoney(new Exact(total)[sign](value)));
+      moved.set(categoryId, new Exact(total)[sign](value));
     }
   };
   apply(written, 'plus');
   apply(replaced, 'minus');
-  return moved;
+  return new Map([...moved].map(([categoryId, total]) => [categoryId, toMoney(total)]));
 }
 
 async function addUp(scope: WriteScope, month: Month, categoryIds: string[]): Promise<Totals> {

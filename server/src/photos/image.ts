@@ -1,14 +1,11 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { LIMITS } from '@retail-loss/domain/limits';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
 // A file of a few kilobytes can take 300 MB to decode. The app's own photos wait for none of those.
 const inTurn = { resized: pLimit(4), large: pLimit(1) };
-
-sharp.cache(false);
 
 function unreadable(): never {
   throw new Refusal('photo_unreadable');
@@ -17,6 +14,9 @@ function unreadable(): never {
 /** The media type of a complete image within the limits. Anything else is refused. */
 export async function checkImage(bytes: Buffer): Promise<string> {
   if (bytes.length === 0) unreadable();
+  // Loaded only when it is used, because the library is large.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
   const image = sharp(bytes, { limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(unreadable);
   if (!FORMATS.includes(format)) unreadable();
