@@ -8,6 +8,7 @@ import { ok } from '../server/test/support/people';
 import { button, expectAccessible, field, goOffline, shown, signInAs } from './support/actions';
 import { LAUNCH_OPTIONS } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { scan } from './support/lossForm';
 
 const MILK = '7891000100103';
 const CHEESE_LABEL = '2010085025049';
@@ -39,21 +40,6 @@ test.beforeEach(async ({ shop: { admin, item, category } }) => {
   const cheese = { name: 'Cheese', sku: '010085', unit: 'kg', unitCost: '12.19' };
   await ok(admin.post('/items', { ...cheese, categoryId: category.id }));
 });
-
-/** Sends the keys without waiting for the page, as a scanner does. */
-async function scan(page, code: string) {
-  const session = await page.context().newCDPSession(page);
-  const timestamp = Date.now() / 1000;
-  const presses = [...code, 'Enter'].flatMap((key) =>
-    ['keyDown', 'keyUp'].map((type) => ({
-      type,
-      key,
-      timestamp,
-      text: key.replace('Enter', '\r'),
-    })),
-  );
-  await Promise.all(presses.map((press) => session.send('Input.dispatchKeyEvent', press)));
-}
 
 test('the camera reads a barcode with the network off, once a scan', async ({ page, shop }) => {
   await signInAs(page, shop.admin);

@@ -8,7 +8,7 @@ import { themedStyles } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Row, useIsWide } from './Layout';
 import type { Action } from './Notice';
 
 interface Message {
@@ -30,8 +30,9 @@ export function showToast(message: Message): void {
 
 function MessageCard({ text, tone = 'accent', action }: Message): ReactElement {
   const styles = useStyles();
+  const width = useIsWide() ? styles.wide : styles.narrow;
   return (
-    <Row gap="md" role="status" aria-live="polite" style={styles.card}>
+    <Row gap="md" role="status" aria-live="polite" style={[styles.card, width]}>
       <Icon name={ICONS[tone]} tone={tone} />
       <AppText variant="control" style={styles.text}>
         {text}
@@ -63,9 +64,6 @@ export function ToastHost(): ReactElement {
 const useStyles = themedStyles((colors) => ({
   card: {
     minHeight: size.touch,
-    maxWidth: size.formColumn,
-    marginLeft: size.tall,
-    marginRight: space.sm,
     paddingLeft: space.md,
     paddingRight: space.sm,
     borderRadius: radius.card,
@@ -74,5 +72,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },
-  text: { flexShrink: 1, paddingVertical: space.xs, paddingRight: space.xs },
+  narrow: { alignSelf: 'stretch', marginLeft: size.tall, marginRight: space.sm },
+  wide: { width: size.formColumn },
+  text: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
 }));
