@@ -31,10 +31,12 @@ export function showToast(message: Message): void {
 function MessageCard({ text, tone = 'accent', action }: Message): ReactElement {
   const styles = useStyles();
   const width = useIsWide() ? styles.wide : styles.narrow;
+  // Good news stays within the title bar, however long an item's name. A problem is told in full.
+  const lines = tone === 'accent' ? 2 : undefined;
   return (
     <Row gap="md" role="status" aria-live="polite" style={[styles.card, width]}>
       <Icon name={ICONS[tone]} tone={tone} />
-      <AppText variant="control" style={styles.text}>
+      <AppText variant="control" numberOfLines={lines} style={styles.text}>
         {text}
       </AppText>
       {action && (

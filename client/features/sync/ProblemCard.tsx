@@ -23,6 +23,9 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
   const { id, kind, code, loss } = problem;
   const remedy = remedyFor(problem);
   const itemName = problem.itemName ?? t('sync.problems.unknownItem');
+  // Giving up a removal keeps the loss or photo, which "Discard" would not say.
+  const isRemoval = kind === 'deletion' || kind === 'photoRemoval';
+  const giveUp = t(isRemoval ? 'sync.problems.keep' : 'common.discard');
   const settle = useMutation({ mutationFn: (act: typeof retryProblems) => act(db, [id]) });
 
   async function discard(): Promise<void> {
@@ -30,7 +33,7 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
     const confirmed = await confirm({
       title: t(`sync.problems.discard.${kind}`),
       text: t(`sync.problems.discard.${isOnlyCopy ? 'gone' : 'kept'}`),
-      confirmLabel: t('common.discard'),
+      confirmLabel: giveUp,
       destructive: isOnlyCopy,
     });
     if (confirmed) settle.mutate(discardProblems);
@@ -68,10 +71,16 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
         </Column>
         <ErrorNotice error={settle.error} />
         <Row wrap>
-          <Button variant="secondary" style={styles.action} {...(remedy === 'fix' ? fix : retry)} />
+          {remedy !== 'retake' && (
+            <Button
+              variant="secondary"
+              style={styles.action}
+              {...(remedy === 'fix' ? fix : retry)}
+            />
+          )}
           <Button
-            variant="danger"
-            label={t('common.discard')}
+            variant={isRemoval ? 'secondary' : 'danger'}
+            label={giveUp}
             style={styles.action}
             onPress={() => void discard()}
           />

@@ -38,6 +38,7 @@ export const sync = {
     more_other: '{{count, number}} more show once these are settled.',
     unknownItem: 'Unknown item',
     fix: 'Fix',
+    keep: 'Keep',
     kinds: {
       newLoss: 'Loss not accepted',
       edit: 'Edit not accepted',
@@ -48,7 +49,7 @@ export const sync = {
     remedies: {
       fix: 'Fix it, and it is sent again.',
       pay: 'It is sent again by itself once the subscription is paid.',
-      ask: 'Ask a manager to make this change, then discard it here.',
+      ask: 'Ask a manager to make this change, then drop yours here.',
       retake: 'Discard it and take the photo again.',
       retry: 'Try again. If it fails again, tell an administrator.',
     },

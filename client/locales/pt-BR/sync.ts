@@ -40,6 +40,7 @@ export const sync: Messages['sync'] = {
     more_other: 'Mais {{count, number}} aparecem depois que estes forem resolvidos.',
     unknownItem: 'Item desconhecido',
     fix: 'Corrigir',
+    keep: 'Manter',
     kinds: {
       newLoss: 'Perda recusada',
       edit: 'Edição recusada',
@@ -50,7 +51,7 @@ export const sync: Messages['sync'] = {
     remedies: {
       fix: 'Corrija para enviar de novo.',
       pay: 'O reenvio é automático quando a assinatura for paga.',
-      ask: 'Peça a um gerente que faça a alteração e descarte-a aqui.',
+      ask: 'Peça a um gerente que faça a alteração. Depois, desista da sua aqui.',
       retake: 'Descarte e tire a foto de novo.',
       retry: 'Tente de novo. Se falhar outra vez, avise um administrador.',
     },
