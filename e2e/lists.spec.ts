@@ -63,6 +63,7 @@ test('a manager adds, pastes, archives and restores, and names stay text', async
   await expect(shown(page, 'New: 4 · Skipped: 2')).toBeVisible();
   await button(page, 'Add').click();
   await expect(choice(page, 'Active 6')).toBeVisible();
+  await expect(dialog(page)).toBeHidden();
   for (const name of awkward) {
     await field(page, 'Search sectors').fill(name);
     await expect(page.getByText(name, { exact: true })).toBeVisible();
