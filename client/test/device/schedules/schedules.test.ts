@@ -11,7 +11,12 @@ const SCHEDULES = Number(process.env.SCHEDULES ?? 200);
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 /** Each schedule starts from what the one before it left, so a company lives through several. */
 const SCHEDULES_PER_SEED = 20;
-const SEEDS = Array.from({ length: SCHEDULES / SCHEDULES_PER_SEED }, (_, n) => FIRST_SEED + n);
+/** A long run deals its seeds out to one process a core. */
+const [SHARE, SHARES] = (process.env.SHARE ?? '0/1').split('/').map(Number);
+const SEEDS = Array.from(
+  { length: SCHEDULES / SCHEDULES_PER_SEED },
+  (_, n) => FIRST_SEED + n,
+).filter((_, n) => n % SHARES === SHARE);
 
 const clock = testClock();
 const tally = {};
