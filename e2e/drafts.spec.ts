@@ -32,6 +32,7 @@ test('a half-filled form, closing list and draft all outlive the page', async ({
   await expect(quantity(page)).toHaveValue('2');
   await button(page, 'Keep as draft').click();
   await expect(shown(page, /^Today: 0 losses/)).toBeVisible();
+  await expect(page).toHaveURL(/\/losses\/new$/);
 
   await addItem(shop, 'Kéfir', 'un', '7.00');
   await page.reload();

@@ -26,6 +26,15 @@ function LossFormScreen({ origin }: { origin: Origin }): ReactElement {
     if (prefilled) router.setParams({ itemId: undefined, again: undefined });
   }, [prefilled]);
 
+  // Nor may it bring back a draft that the form has put aside, in place of the next loss.
+  useEffect(
+    () =>
+      form?.subscribe(({ id }, before) => {
+        if (id !== before.id) router.setParams({ draft: undefined });
+      }),
+    [form],
+  );
+
   // A new loss waits as it is for the user's return. Leaving an edit gives it up.
   const leave = async (): Promise<void> => {
     const state = form?.getState();
