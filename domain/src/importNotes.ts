@@ -11,6 +11,7 @@ export const IMPORT_NOTES = {
   row_repeated: 'The row repeats the item of row {{value}}.',
   sheet_skipped:
     'Only one sheet was read. To import "{{value}}" too, save it as a file of its own.',
+  text_garbled: 'The accents in "{{value}}" look garbled. Save the file as "CSV UTF-8" or XLSX.',
   total_skipped: '"{{value}}" looks like a total and was skipped.',
   sku_ruined: 'A spreadsheet turned the SKU into "{{value}}", so it was left out.',
   sku_grouped: 'SKUs such as "{{value}}" have a thousands separator, and are kept as written.',

@@ -117,6 +117,8 @@ export const catalogue: Messages['catalogue'] = {
       row_repeated: 'A linha repete o item da linha {{value}}.',
       sheet_skipped:
         'Só uma aba foi lida. Para importar "{{value}}", salve-a em um arquivo próprio.',
+      text_garbled:
+        'Os acentos de "{{value}}" parecem trocados. Salve o arquivo como "CSV UTF-8" ou XLSX.',
       total_skipped: '"{{value}}" parece um total e foi ignorado.',
       sku_ruined: 'Uma planilha transformou o código em "{{value}}", e ele ficou de fora.',
       sku_grouped: 'Códigos como "{{value}}" têm separador de milhar e ficam como estão escritos.',
