@@ -11,6 +11,8 @@ export const QUANTITY_DECIMALS = 3;
 /** Half-up, with room for the largest quantity times the largest cost. */
 export const Exact = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF_UP });
 
+const LARGEST = { quantity: new Exact(MAX_QUANTITY), money: new Exact(MAX_MONEY) };
+
 export function toMoney(amount: string | Decimal): string {
   return new Exact(amount).toFixed(MONEY_DECIMALS);
 }
@@ -31,17 +33,17 @@ export function isZero(amount: string): boolean {
   return new Exact(amount).isZero();
 }
 
-export function quantityProblem(amount: string): Problem | null {
+export function quantityProblem(amount: string | Decimal): Problem | null {
   const quantity = new Exact(amount);
   if (quantity.lte(0)) return 'quantity_not_positive';
-  if (quantity.gt(MAX_QUANTITY)) return 'quantity_large';
+  if (quantity.gt(LARGEST.quantity)) return 'quantity_large';
   return quantity.decimalPlaces() > QUANTITY_DECIMALS ? 'quantity_decimals' : null;
 }
 
-export function moneyProblem(amount: string): Problem | null {
+export function moneyProblem(amount: string | Decimal): Problem | null {
   const money = new Exact(amount);
   if (money.lt(0)) return 'money_negative';
-  if (money.gt(MAX_MONEY)) return 'money_large';
+  if (money.gt(LARGEST.money)) return 'money_large';
   return money.decimalPlaces() > MONEY_DECIMALS ? 'money_decimals' : null;
 }
 

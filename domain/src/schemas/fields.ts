@@ -1,5 +1,6 @@
+import type Decimal from 'decimal.js';
 import * as z from 'zod';
-import { moneyProblem, quantityProblem, toMoney, toQuantity, UNITS } from '../amounts';
+import { Exact, moneyProblem, quantityProblem, toMoney, toQuantity, UNITS } from '../amounts';
 import { LIMITS } from '../limits';
 import { tidyName } from '../names';
 import type { Problem } from '../problems';
@@ -54,16 +55,17 @@ export const time = z.iso
 const DECIMAL = /^-?\d{1,20}(\.\d{1,20})?$/;
 
 function decimal(
-  problemOf: (amount: string) => Problem | null,
-  canonical: (amount: string) => string,
+  problemOf: (amount: Decimal) => Problem | null,
+  canonical: (amount: Decimal) => string,
 ): z.ZodString {
   return z
     .string(problem('decimal_format'))
     .regex(DECIMAL, { abort: true, ...problem('decimal_format') })
     .check((context) => {
-      const found = problemOf(context.value);
+      const amount = new Exact(context.value);
+      const found = problemOf(amount);
       if (found) context.issues.push({ code: 'custom', message: found, input: context.value });
-      else context.value = canonical(context.value);
+      else context.value = canonical(amount);
     });
 }
 

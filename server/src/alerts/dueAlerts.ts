@@ -5,11 +5,24 @@ import { idsCountedUnder } from '@retail-loss/domain/merges';
 import { monthKey, periodAt } from '@retail-loss/domain/periods';
 import { rolesWith } from '@retail-loss/domain/roles';
 import { eq, inArray } from 'drizzle-orm';
+import { together } from '../db/database';
 import { inCompany, type Scope, type WriteScope } from '../db/scope';
 import { listGoals, loadCategoryMerges, updateGoal } from '../goals/queries';
+import type { GoalRow } from '../goals/table';
 import { members } from '../members/table';
 import { localPush } from '../push/localPush';
-import { updateMonthTotals, type LossChanges } from './monthTotals';
+import {
+  loadMonthTotals,
+  moveMonthTotals,
+  type LossChanges,
+  type MonthTotals,
+} from './monthTotals';
+
+export interface GoalWatch {
+  /** Each goal in force, with the categories that count under it. */
+  watched: { goal: GoalRow; ids: string[] }[];
+  before: MonthTotals;
+}
 
 async function loadRecipients(scope: Scope): Promise<string[]> {
   const receives = inArray(members.role, [...rolesWith('receiveAlerts')]);
@@ -20,19 +33,29 @@ async function loadRecipients(scope: Scope): Promise<string[]> {
   return rows.flatMap(({ userId }) => userId ?? []);
 }
 
-/** Runs after each upload, under the company's lock, so that racing uploads alert only once. */
-export async function sendDueAlerts(scope: WriteScope, changes: LossChanges): Promise<void> {
-  const { now, company } = scope;
-  const goals = (await listGoals(scope)).filter(isInForce);
-  const merges = goals.length > 0 ? await loadCategoryMerges(scope) : new Map<string, never>();
-  const watched = goals.map((goal) => ({ goal, ids: idsCountedUnder(goal.categoryId, merges) }));
-  const totals = await updateMonthTotals(
+/** Reads the goals as they stand before an upload writes anything. */
+export async function watchGoals(scope: WriteScope): Promise<GoalWatch> {
+  const [goals, merges] = await together(listGoals(scope), loadCategoryMerges(scope));
+  const watched = goals
+    .filter(isInForce)
+    .map((goal) => ({ goal, ids: idsCountedUnder(goal.categoryId, merges) }));
+  const range = periodAt('month', scope.now, scope.company.timeZone);
+  const before = await loadMonthTotals(
     scope,
-    periodAt('month', now, company.timeZone),
+    range,
     watched.flatMap(({ ids }) => ids),
-    changes,
   );
+  return { watched, before };
+}
 
+/** Runs with each upload, under the company's lock, so that racing uploads alert only once. */
+export async function sendDueAlerts(
+  scope: WriteScope,
+  { watched, before }: GoalWatch,
+  changes: LossChanges,
+): Promise<void> {
+  const { now, company } = scope;
+  const totals = await moveMonthTotals(scope, before, changes);
   const month = monthKey(now, company.timeZone);
   let recipients: string[] | undefined;
   for (const { goal, ids } of watched) {

@@ -20,6 +20,11 @@ interface Month {
 
 type Totals = Map<string, string>;
 
+export interface MonthTotals {
+  month: Month;
+  totals: Totals;
+}
+
 /** A total that is not kept up from here on would go stale, so the others are deleted. */
 async function keepOnly(scope: WriteScope, month: Month, wanted: Set<string>): Promise<Totals> {
   const rows = await scope.tx.select().from(monthTotals).where(inCompany(scope, monthTotals));
@@ -74,30 +79,51 @@ async function addUp(scope: WriteScope, month: Month, categoryIds: string[]): Pr
   return totals;
 }
 
+async function keep(scope: WriteScope, month: Month, totals: Totals): Promise<void> {
+  if (totals.size === 0) return;
+  const companyId = scope.company.id;
+  const rows = [...totals].map(([categoryId, total]) => ({
+    companyId,
+    categoryId,
+    ...month,
+    total,
+  }));
+  await scope.tx
+    .insert(monthTotals)
+    .select(unnested(monthTotals, rows))
+    .onConflictDoUpdate({
+      target: [monthTotals.companyId, monthTotals.categoryId],
+      set: { total: sql`excluded.total` },
+    });
+}
+
 /**
- * Each category's sum for the month, merges aside. It is added up once, and then moved by each
- * upload, so this must follow every write to `losses`, also when no category is wanted.
+ * Each category's sum for the month before an upload, merges aside. It is added up once and then
+ * moved by each upload, so this must precede every write to `losses`, even with no category wanted.
  */
-export async function updateMonthTotals(
+export async function loadMonthTotals(
   scope: WriteScope,
   range: TimeRange,
   categoryIds: readonly string[],
-  changes: LossChanges,
-): Promise<Totals> {
+): Promise<MonthTotals> {
   const month = { startsAt: toIso(range.from), endsAt: toIso(range.to) };
   const kept = await keepOnly(scope, month, new Set(categoryIds));
-  const missing = categoryIds.filter((id) => !kept.has(id));
-  const fresh = [...moveBy(kept, month, changes), ...(await addUp(scope, month, missing))];
-  if (fresh.length > 0) {
-    const companyId = scope.company.id;
-    const rows = fresh.map(([categoryId, total]) => ({ companyId, categoryId, ...month, total }));
-    await scope.tx
-      .insert(monthTotals)
-      .select(unnested(monthTotals, rows))
-      .onConflictDoUpdate({
-        target: [monthTotals.companyId, monthTotals.categoryId],
-        set: { total: sql`excluded.total` },
-      });
-  }
-  return new Map([...kept, ...fresh]);
+  const added = await addUp(
+    scope,
+    month,
+    categoryIds.filter((id) => !kept.has(id)),
+  );
+  await keep(scope, month, added);
+  return { month, totals: new Map([...kept, ...added]) };
+}
+
+/** The sums after the upload. */
+export async function moveMonthTotals(
+  scope: WriteScope,
+  { month, totals }: MonthTotals,
+  changes: LossChanges,
+): Promise<Totals> {
+  const moved = moveBy(totals, month, changes);
+  await keep(scope, month, moved);
+  return new Map([...totals, ...moved]);
 }

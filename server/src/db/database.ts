@@ -28,3 +28,15 @@ export function onlyRow<Row>([row]: Row[]): Row {
 export async function rowsOf<Row>(db: Queries, statement: SQL): Promise<Row[]> {
   return ((await db.execute(statement)) as { rows: Row[] }).rows;
 }
+
+/**
+ * `Promise.all` for work in one transaction, whose statements then travel without waiting for each
+ * other. It lets every part end before it fails, or a late statement would outlive the transaction.
+ */
+export async function together<Parts extends readonly Promise<unknown>[]>(
+  ...parts: Parts
+): Promise<{ -readonly [Place in keyof Parts]: Awaited<Parts[Place]> }> {
+  // Each `then` runs a Drizzle query again, so it is adopted once.
+  const running = parts.map((part) => Promise.resolve(part)) as unknown as Parts;
+  return Promise.all(running).finally(() => Promise.allSettled(running));
+}

@@ -9,7 +9,11 @@ const MIGRATION_LOCK = 7_305_112_001;
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 30 * SECOND });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 30 * SECOND,
+    pipeline: true,
+  });
   // A dropped connection fails its own query and leaves the pool. Unheard, it ends the process.
   const dropped = new WeakSet<pg.PoolClient>();
   pool.on('error', () => undefined);

@@ -62,7 +62,9 @@ export async function buildApp(
       // A page of losses shrinks to a fifth even at the quickest level.
       await api.register(compress, {
         encodings: ['gzip'],
-        zlibOptions: { level: 1 },
+        zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+        // Up to a full batch's reply, handing it to a thread takes longer than compressing it.
+        syncThreshold: 320 * 1024,
         threshold: 4096,
         globalDecompression: false,
       });

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import { Refusal } from '@retail-loss/domain/errors';
 import { isProblem, PROBLEMS } from '@retail-loss/domain/problems';
 import type { FastifyInstance } from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 /** Gives the checked value, or throws a 400 that names the first wrong field. */
 export function checked<Output>(schema: z.ZodType<Output>, input: unknown): Output {
@@ -26,11 +26,10 @@ export function checkWithZod(app: FastifyInstance): void {
     }
   });
   // A reply keeps only the fields of its schema, so a route may answer with a table's whole row.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+  });
 }
 
 /** Accepts JSON and multipart bodies, and no others. */

@@ -5,7 +5,7 @@ import { can } from '@retail-loss/domain/roles';
 import type { ListName } from '@retail-loss/domain/schemas/entry';
 import type { SentLoss } from '@retail-loss/domain/schemas/loss';
 import { isExpired } from '@retail-loss/domain/subscription';
-import type { Tenant } from '../http/tenant';
+import type { Tenant, WritingTenant } from '../http/tenant';
 import { UNKNOWN_ENTRY } from '../lists/queries';
 import type { LossRow } from './table';
 
@@ -65,11 +65,11 @@ function refusalOf(tenant: Tenant, sent: SentLoss, current?: LossRow): ErrorCode
 
 /** Checks a version that the server has not seen, and gives it as a row. Throws its refusal. */
 export function admit(
-  tenant: Tenant,
+  tenant: WritingTenant,
   sent: SentLoss,
   current: LossRow | undefined,
   { items, listOf }: References,
-): Omit<LossRow, 'seq'> {
+): LossRow {
   const refusal = refusalOf(tenant, sent, current);
   if (refusal) throw new Refusal(refusal);
 
@@ -99,5 +99,6 @@ export function admit(
     createdBy: current?.createdBy ?? tenant.userId,
     createdAt: current?.createdAt ?? sent.createdAt ?? sent.updatedAt,
     storedAt: current?.storedAt ?? toIso(tenant.now),
+    seq: tenant.nextSeq(),
   };
 }

@@ -7,6 +7,7 @@ import {
   lossSchema,
   sentLossSchema,
 } from '@retail-loss/domain/schemas/loss';
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
@@ -22,6 +23,19 @@ const batchSchema = z.object({
   losses: z.array(z.unknown().meta({ type: 'object', properties, required })),
 });
 
+async function answerBatch(rows: unknown[], reply: FastifyReply): Promise<void> {
+  if (rows.length > LIMITS.lossesPerBatch) throw new Refusal('batch_too_large');
+  const batch = readBatch(rows);
+  const json = await writeTenant(
+    reply.request,
+    'recordLoss',
+    (tenant) => storeBatch(tenant, batch, (verdict) => reply.serialize(verdict)),
+    // Expiry is judged for each row, by its stamp.
+    { evenIfExpired: true },
+  );
+  await reply.type('application/json').send(json);
+}
+
 export function lossRoutes(api: Api): void {
   api.post(
     '/sync/losses',
@@ -33,14 +47,7 @@ export function lossRoutes(api: Api): void {
         response: { 200: batchReplySchema },
       },
     },
-    (request) => {
-      if (request.body.losses.length > LIMITS.lossesPerBatch) throw new Refusal('batch_too_large');
-      const batch = readBatch(request.body.losses);
-      // Expiry is judged for each row, by its stamp.
-      return writeTenant(request, 'recordLoss', (tenant) => storeBatch(tenant, batch), {
-        evenIfExpired: true,
-      });
-    },
+    (request, reply) => answerBatch(request.body.losses, reply),
   );
 
   api.get(

@@ -1,15 +1,15 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { can } from '@retail-loss/domain/roles';
-import { indexById } from '@retail-loss/domain/merges';
 import { sentLossSchema, type Rejection, type SentLoss } from '@retail-loss/domain/schemas/loss';
-import { sendDueAlerts } from '../alerts/dueAlerts';
-import { incomingValues, isAnyOf, unnested } from '../db/batches';
-import { inCompany } from '../db/scope';
+import { setImmediate } from 'node:timers/promises';
+import * as z from 'zod';
+import { sendDueAlerts, watchGoals } from '../alerts/dueAlerts';
+import { incomingValues, unnested } from '../db/batches';
+import { together } from '../db/database';
 import type { Tenant, WritingTenant } from '../http/tenant';
 import { checked } from '../http/validation';
-import { items } from '../items/table';
-import { entries } from '../lists/table';
 import { admit, isSameVersion, type References } from './judge';
+import { loadReferences, loadStored, type Stored } from './known';
 import { losses, lossVersions, type LossRow, type LossVersionRow } from './table';
 
 export interface Batch {
@@ -17,13 +17,18 @@ export interface Batch {
   rejected: Rejection[];
 }
 
-export interface Outcome {
+export interface Verdict {
   /** What the server now holds for each id that was acknowledged. */
   losses: LossRow[];
   rejected: Rejection[];
-  /** Those of them that this batch added or replaced. */
+  /** Those of them that this batch adds or replaces. */
   written: LossRow[];
+  /** The stored versions that give way to those. */
+  replaced: LossRow[];
+  newHistory: LossVersionRow[];
 }
+
+const rowSchema = z.compile(sentLossSchema);
 
 function toRejection(row: unknown, error: unknown): Rejection {
   if (!(error instanceof Refusal)) throw error;
@@ -36,52 +41,12 @@ export function readBatch(rows: unknown[]): Batch {
   const batch: Batch = { sent: [], rejected: [] };
   for (const row of rows) {
     try {
-      batch.sent.push(checked(sentLossSchema, row));
+      batch.sent.push(checked(rowSchema, row));
     } catch (error) {
       batch.rejected.push(toRejection(row, error));
     }
   }
   return batch;
-}
-
-async function loadReferences(tenant: Tenant, sent: SentLoss[]): Promise<References> {
-  const itemIds = sent.map((loss) => loss.itemId);
-  const entryIds = sent.flatMap((loss) => [loss.reasonId, loss.sectorId, loss.categoryId ?? []]);
-  const knownItems = await tenant.tx
-    .select({
-      id: items.id,
-      categoryId: items.categoryId,
-      unit: items.unit,
-      unitCost: items.unitCost,
-    })
-    .from(items)
-    .where(inCompany(tenant, items, isAnyOf(items.id, itemIds)));
-  const knownEntries = await tenant.tx
-    .select({ id: entries.id, list: entries.list })
-    .from(entries)
-    .where(inCompany(tenant, entries, isAnyOf(entries.id, entryIds.flat())));
-  return {
-    items: indexById(knownItems),
-    listOf: new Map(knownEntries.map(({ id, list }) => [id, list])),
-  };
-}
-
-async function loadStored(
-  tenant: Tenant,
-  sent: SentLoss[],
-): Promise<{ stored: Map<string, LossRow>; history: LossVersionRow[] }> {
-  const ids = sent.map(({ id }) => id);
-  const rows = await tenant.tx
-    .select()
-    .from(losses)
-    .where(inCompany(tenant, losses, isAnyOf(losses.id, ids)));
-  const stored = indexById(rows);
-  if (stored.size === 0) return { stored, history: [] };
-  const history = await tenant.tx
-    .select()
-    .from(lossVersions)
-    .where(inCompany(tenant, lossVersions, isAnyOf(lossVersions.lossId, stored.keys())));
-  return { stored, history };
 }
 
 /** A resend needs no further check, as long as the answer shows nothing of someone else's. */
@@ -96,10 +61,13 @@ function isResend(
   return mayRead && history.some((old) => old.lossId === sent.id && isSameVersion(sent, old));
 }
 
-/** Judges the rows in order, as if each came alone, then writes all that changed at once. */
-export async function storeBatch(tenant: WritingTenant, batch: Batch): Promise<Outcome> {
-  const references = await loadReferences(tenant, batch.sent);
-  const { stored, history } = await loadStored(tenant, batch.sent);
+/** Judges the rows in order, as if each came alone. */
+function judgeBatch(
+  tenant: WritingTenant,
+  batch: Batch,
+  references: References,
+  { stored, history }: Stored,
+): Verdict {
   const before = new Map(stored);
   const knownVersions = history.length;
   const acknowledged = new Map<string, LossRow>();
@@ -108,7 +76,7 @@ export async function storeBatch(tenant: WritingTenant, batch: Batch): Promise<O
   const apply = (sent: SentLoss): LossRow => {
     const current = stored.get(sent.id);
     if (current && isResend(tenant, sent, current, history)) return current;
-    const incoming = { ...admit(tenant, sent, current, references), seq: tenant.nextSeq() };
+    const incoming = admit(tenant, sent, current, references);
     if (!current) return incoming;
     const overruled = incoming.updatedAt <= current.updatedAt;
     history.push({ ...(overruled ? incoming : current), lossId: sent.id, overruled });
@@ -126,18 +94,45 @@ export async function storeBatch(tenant: WritingTenant, batch: Batch): Promise<O
 
   const answered = [...acknowledged.values()];
   const written = answered.filter(({ seq }) => seq > tenant.company.lastSeq);
-  if (written.length > 0) {
-    await tenant.tx
-      .insert(losses)
-      .select(unnested(losses, written))
-      .onConflictDoUpdate({ target: [losses.companyId, losses.id], set: incomingValues(losses) });
-  }
-  if (history.length > knownVersions) {
-    await tenant.tx
-      .insert(lossVersions)
-      .select(unnested(lossVersions, history.slice(knownVersions)));
-  }
   const replaced = written.flatMap(({ id }) => before.get(id) ?? []);
-  await sendDueAlerts(tenant, { written, replaced });
-  return { losses: answered, rejected, written };
+  const newHistory = history.slice(knownVersions);
+  return { losses: answered, rejected, written, replaced, newHistory };
+}
+
+async function writeLosses(tenant: WritingTenant, verdict: Verdict): Promise<void> {
+  const { written, replaced, newHistory } = verdict;
+  if (written.length > 0) {
+    const insert = tenant.tx.insert(losses).select(unnested(losses, written));
+    // Under the company's lock a loss that was new stays new, and a plain insert is quicker.
+    await (replaced.length === 0
+      ? insert
+      : insert.onConflictDoUpdate({
+          target: [losses.companyId, losses.id],
+          set: incomingValues(losses),
+        }));
+  }
+  if (newHistory.length > 0) {
+    await tenant.tx.insert(lossVersions).select(unnested(lossVersions, newHistory));
+  }
+}
+
+/** Stores what is admitted of a batch, and gives what `answer` makes of the verdict. */
+export async function storeBatch<Answer>(
+  tenant: WritingTenant,
+  batch: Batch,
+  answer: (verdict: Verdict) => Answer,
+): Promise<Answer> {
+  const [references, stored, goals] = await together(
+    loadReferences(tenant, batch.sent),
+    loadStored(tenant, batch.sent),
+    watchGoals(tenant),
+  );
+  const verdict = judgeBatch(tenant, batch, references, stored);
+  // The insert takes as long as all the rest, so the rest is done once it is on its way.
+  const [answered] = await together(
+    setImmediate(verdict).then(answer),
+    setImmediate().then(() => sendDueAlerts(tenant, goals, verdict)),
+    writeLosses(tenant, verdict),
+  );
+  return answered;
 }
