@@ -3,7 +3,7 @@ import { PgTable } from 'drizzle-orm/pg-core';
 import { afterAll, expect, test } from 'vitest';
 import * as schema from '../src/db/schema';
 import { requestCode } from './support/mail';
-import { call, ok, signUp } from './support/people';
+import { call, newEmail, ok, signIn, signUp } from './support/people';
 import { addMember, buildLoss, createShop, pullAll, uploadLosses } from './support/shop';
 import { startServer } from './support/testServer';
 
@@ -20,6 +20,12 @@ async function tablesHolding(text) {
   }
   return holding.sort();
 }
+
+test('a password with accents works however a keyboard composes them', async () => {
+  const { email, userId } = await signUp(server, newEmail(), 'coração 123'.normalize('NFD'));
+  expect((await signIn(server, email, 'coração 123'.normalize('NFC'))).userId).toBe(userId);
+  await expect(signIn(server, email, 'coracao 123')).rejects.toThrow(/wrong_credentials/);
+});
 
 test('a display name reaches each company, and an empty one clears it', async () => {
   const [shop, other] = [await createShop(server), await createShop(server)];

@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import { MINUTE } from '@retail-loss/domain/durations';
 import { Refusal } from '@retail-loss/domain/errors';
 import type { PasswordChange } from '@retail-loss/domain/schemas/account';
@@ -9,6 +8,7 @@ import { removeMember, updateMember } from '../members/queries';
 import { members, type MemberRow } from '../members/table';
 import type { Services } from '../services';
 import { lockCaller, type Caller } from './caller';
+import { hashPassword } from './passwords';
 import { loginCodes, refreshTokens, users, type UserRow } from './table';
 import { passwordMatches } from './users';
 
@@ -55,7 +55,7 @@ export async function changePassword(
     const known = await passwordMatches(services, user, currentPassword ?? '');
     if (!known) throw new Refusal('wrong_password');
   }
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return database.transaction(async (tx) => {
     await lockCaller(tx, caller);
     await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));

@@ -1,4 +1,3 @@
-import { hash, verify } from '@node-rs/argon2';
 import { toIso } from '@retail-loss/domain/durations';
 import { Refusal } from '@retail-loss/domain/errors';
 import type { User } from '@retail-loss/domain/schemas/account';
@@ -7,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queries } from '../db/database';
 import type { Services } from '../services';
 import { countAttempt, forgetAttempts } from './attempts';
+import { hashPassword, verifyPassword } from './passwords';
 import { users, type UserRow } from './table';
 
 interface Credentials {
@@ -31,7 +31,12 @@ export async function createUser(
 ): Promise<UserRow> {
   const [user] = await db
     .insert(users)
-    .values({ id: randomUUID(), email, passwordHash: await hash(password), createdAt: toIso(now) })
+    .values({
+      id: randomUUID(),
+      email,
+      passwordHash: await hashPassword(password),
+      createdAt: toIso(now),
+    })
     .onConflictDoNothing()
     .returning();
   if (!user) throw new Refusal('email_taken');
@@ -46,8 +51,8 @@ export async function passwordMatches(
 ): Promise<boolean> {
   await countAttempt(services, 'password', email);
   // An unknown address costs one hash too, so that the reply's timing does not give it away.
-  if (!passwordHash) return hash(password).then(() => false);
-  const matches = await verify(passwordHash, password);
+  if (!passwordHash) return hashPassword(password).then(() => false);
+  const matches = await verifyPassword(passwordHash, password);
   if (matches) await forgetAttempts(services, ['password'], email);
   return matches;
 }
