@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { ok } from './support/people';
+import { call, ok } from './support/people';
 import {
   addMember,
   buildImage,
@@ -86,4 +86,14 @@ test('only a complete JPEG, PNG or WebP within the limits is taken', async () =>
   expect(await codeFor(Buffer.alloc(LIMITS.photoBytes + 1))).toBe('photo_too_large');
   expect(await codeFor(await buildImage('png', 8001, 5000))).toBe('photo_too_large');
   expect((await ok(author.get('/photos'))).data).toEqual([]);
+});
+
+test.each([
+  ['/api/photos', ['id', 'lossId', 'file']],
+  ['/api/items/import', ['options', 'file']],
+])('OpenAPI names the parts of an upload to %s', async (path, parts) => {
+  const { paths } = await ok(call(server, 'GET', '/openapi.json'));
+  const { schema } = paths[path].post.requestBody.content['multipart/form-data'];
+  expect(Object.keys(schema.properties)).toEqual(parts);
+  expect(schema.properties.file.format).toBe('binary');
 });

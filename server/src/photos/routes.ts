@@ -9,6 +9,7 @@ import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
 import { readUpload } from '../http/upload';
 import { checked } from '../http/validation';
+import { multipartRoute } from '../multipartRoute';
 import { checkImage } from './image';
 import { addPhoto, deletePhoto, earlierUpload, loadVisiblePhoto } from './queries';
 import type { PhotoRow } from './table';
@@ -50,13 +51,10 @@ export function photoRoutes(api: Api): void {
 
   api.post(
     '/photos',
-    {
-      schema: {
-        summary: 'Attach a photo to a loss. Safe to repeat',
-        description: 'multipart/form-data with `id`, `lossId` and `file` (JPEG, PNG or WebP).',
-        response,
-      },
-    },
+    multipartRoute(photoIdsSchema.shape, {
+      summary: 'Attach a JPEG, PNG or WebP photo to a loss. Safe to repeat',
+      response,
+    }),
     receivePhoto,
   );
 
