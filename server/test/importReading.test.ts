@@ -1,20 +1,9 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import { readDrafts } from '../src/import/drafts';
 import { buildWorkbook } from './support/importFiles';
+import { read } from './support/readImport';
 
-async function read(content, options = {}) {
-  const { drafts, notes, layout } = await readDrafts(Buffer.from(content), options);
-  const brief = (list) => list.map(({ row, code }) => [row, code]);
-  return {
-    columns: layout.columns,
-    items: drafts.map((draft) => ({ ...draft, line: undefined })),
-    of: (field) => drafts.map((draft) => draft[field]),
-    errors: brief(notes.errors),
-    warnings: brief(notes.warnings),
-  };
-}
 const column = (header, cells, options?) =>
   read([`Name;${header}`, ...cells.map((cell, n) => `Item ${n};${cell}`)].join('\n'), options);
 
@@ -44,7 +33,17 @@ describe('a file as people save it', () => {
       'a byte-order mark': `\ufeff${clean}`,
       'Windows-1252': iconv.encode(clean, 'cp1252'),
       'UTF-16': iconv.encode(clean, 'utf16'),
-      'MS-DOS text': iconv.encode(clean, 'cp850'),
+      'spaces after quotes': lines(';')
+        .map((line) => `"${line.replaceAll('"', '').replaceAll(';', '" ;"')}" `)
+        .join('\n'),
+      'each line saved as one cell': lines(',')
+        .map((line) => `"${line.replaceAll('"', '""')}"`)
+        .join('\r\n'),
+      'one line saved as one cell': lines(',')
+        .map((line) => (line.includes('"') ? `"${line.replaceAll('"', '""')}"` : line))
+        .join('\r\n'),
+      'a rule under the header': clean.replace('\n', '\n---;---;---;---;---\n'),
+      'a repeated header in capitals': `${clean}\n${lines(';')[0].toUpperCase()}`,
       'separate accents': clean.normalize('NFD'),
       'a title': `sep=;\nProdutos\nLoja: Centro, 06/01/2026\n\n${clean}`,
       'empty rows': `${lines(';').join('\n \n;;;;\n')}\n\n`,
@@ -66,6 +65,36 @@ describe('a file as people save it', () => {
     const text = `Name\n${'Plain white rice from the south, five kilograms\n'.repeat(5000)}Pão`;
     expect((await read(Buffer.from(text))).of('name').at(-1)).toBe('Pão');
     expect((await read(iconv.encode(text, 'cp1252'))).of('name').at(-1)).toBe('Pão');
+  });
+
+  test.each(['Baker’s loaf', 'Óleo', 'Ñame', 'MAÇÃ', 'Tea £1', '¡Ole! 5 µg', 'Nº 5 – Crème'])(
+    'the only accents of a short Windows file, in %s, are read as they were typed',
+    async (name) => {
+      const file = await read(iconv.encode(`Name,Cost\n${name},1.50\nMilk,2.00\n`, 'cp1252'));
+      expect(file).toMatchObject({ items: [{ name }, { name: 'Milk' }], warnings: [] });
+    },
+  );
+
+  test.each([
+    ['MS-DOS', (text) => iconv.encode(text, 'cp850')],
+    ['an old Mac', (text) => iconv.encode(text, 'macroman')],
+    ['a program that encoded it twice', (text) => iconv.decode(Buffer.from(text), 'cp1252')],
+  ])('garbled accents from %s are pointed out', async (_source, save) => {
+    for (const name of ['Pão', 'Café', 'Feijão preto']) {
+      const file = await read(save(`Nome;Custo\nSal;1\n${name};2\n${name} bom;3`));
+      expect(file.warnings).toEqual([[3, 'text_garbled']]);
+    }
+    await expect(read(save('Descrição;Custo\nSal;1'))).rejects.toThrow(/garbled.*CSV UTF-8/);
+  });
+
+  test('a list of names keeps the commas in them', async () => {
+    const file = await read('Name\n"Milk 1,5 l"\n"Oil 0,9 l"');
+    expect(file.of('name')).toEqual(['Milk 1,5 l', 'Oil 0,9 l']);
+  });
+
+  test('a sheet that is only a header gives way to one with items', async () => {
+    const file = await read(buildWorkbook([rows[0]], [['Name'], ['Tea']]));
+    expect(file).toMatchObject({ items: [{ name: 'Tea' }], warnings: [] });
   });
 
   test('a workbook’s other sheet of items is named in a warning', async () => {
@@ -161,6 +190,18 @@ describe('columns', () => {
       'Produto;Preço;Valor unitário;Custo total;Centro de custo;Custo (%)',
       'Arroz;9,90;9,90;62,00;3;40',
       { unitCost: null, salePrice: 'Preço' },
+    ],
+    [
+      'costs that are not one unit’s of today',
+      'Produto;Custo caixa;Custo anterior;cost_cents;Sector',
+      'Arroz;62,00;5,80;620;Almacén',
+      { unitCost: null, category: 'Sector' },
+    ],
+    [
+      'an unused cost and name',
+      'Nome;Descrição;Custo;Custo médio',
+      ';Arroz;0,00;6,20',
+      { name: 'Descrição', unitCost: 'Custo médio' },
     ],
   ])('are proposed for %s', async (_source, header, row, columns) => {
     expect((await read(`${header}\n${row}`)).columns).toMatchObject(columns);
@@ -291,7 +332,13 @@ describe('amounts', () => {
 
 test('a useless barcode is dropped with a warning, and its item stays', async () => {
   const useless = ['7,89E+12', '7890000000000', 'SEM GTIN', '0000000000000', '9999999999999'];
-  const usable = ['7891234567895.0', '="0884912129741"', '7 891234 567895', '40123455/96385074'];
+  const usable = [
+    '7891234567895.0',
+    '="0884912129741"',
+    '7 891234 567895',
+    '40123455/96385074',
+    '11 111',
+  ];
   const file = await column('EAN', [...useless, ...usable]);
   expect(file.warnings.map(([row]) => row)).toEqual([2, 3, 4, 5, 6]);
   expect(file.of('barcodes')).toEqual([
@@ -300,6 +347,7 @@ test('a useless barcode is dropped with a warning, and its item stays', async ()
     ['0884912129741'],
     ['7891234567895'],
     ['40123455', '96385074'],
+    ['11111'],
   ]);
 });
 
@@ -328,4 +376,15 @@ test('a unit is read in any spelling, and a size is not taken for one', async ()
   ]);
   expect(file.of('unit')).toEqual(['un', 'kg', 'kg', 'l', 'l', 'un', 'un', undefined]);
   expect(file.warnings).toEqual([[9, 'unit_unknown']]);
+});
+
+test.each([
+  ['Custo (R$/kg)', 'kg'],
+  ['Cost per litre', 'l'],
+  ['Custo kg/un', undefined],
+  ['Cost 5 kg', undefined],
+  ['Costo (pesos)', undefined],
+])('a cost headed "%s" makes the unit %s, unless the row names one', async (header, unit) => {
+  const file = await read(`Name;${header};Unit\nBeef;30;\nPie;8;un`);
+  expect(file.of('unit')).toEqual([unit, 'un']);
 });

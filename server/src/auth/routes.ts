@@ -1,4 +1,3 @@
-import { languageFor } from '@retail-loss/domain/languages';
 import {
   codeGrantSchema,
   codeProofSchema,
@@ -10,6 +9,7 @@ import {
 } from '@retail-loss/domain/schemas/account';
 import * as z from 'zod';
 import { PUBLIC, type Api } from '../http/api';
+import { languageOf } from '../language';
 import { sendCode, signInByCode } from './codes';
 import { endSignIn, refreshSignIn, startSignIn } from './tokens';
 import { createUser, userWithPassword } from './users';
@@ -37,9 +37,9 @@ export function authRoutes(api: Api): void {
       config: PUBLIC,
       schema: { summary: 'Mail a code', body: codeRequestSchema, response: { 200: z.object({}) } },
     },
-    async ({ body, headers, log }) => {
-      const language = body.language ?? languageFor(headers['accept-language']);
-      await sendCode(services, { ...body, language }, log);
+    async (request) => {
+      const { body, log } = request;
+      await sendCode(services, { ...body, language: languageOf(request, body) }, log);
       return {};
     },
   );

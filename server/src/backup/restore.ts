@@ -18,7 +18,7 @@ import {
   type Manifest,
 } from './contents';
 
-export interface CheckedBackup {
+interface CheckedBackup {
   path: string;
   manifest: Manifest;
 }

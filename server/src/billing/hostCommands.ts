@@ -4,13 +4,12 @@ import { isRenewalDue } from '@retail-loss/domain/subscription';
 import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { companies } from '../companies/table';
 import { writeAsOwner } from '../db/scope';
-import type { Services } from '../services';
+import type { Host } from '../services';
 import { openDueRenewal, settleInvoice, type Outcome } from './invoices';
 import { invoices, type InvoiceRow } from './table';
 
 // These are for whoever hosts the server. No route may call them.
 
-type Host = Pick<Services, 'config' | 'clock' | 'database'>;
 export type HostedInvoice = InvoiceRow & { companyName: string };
 
 /** Every company's invoices, oldest first, with the renewals that have come due. */

@@ -10,7 +10,7 @@ import type { UserRow } from '../auth/table';
 import { onlyRow, type Queries } from '../db/database';
 import { numberChanges, type WriteScope } from '../db/scope';
 import type { WritingTenant } from '../http/tenant';
-import { createEntry } from '../lists/queries';
+import { createEntries } from '../lists/additions';
 import { members } from '../members/table';
 import { companies, type CompanyRow } from './table';
 
@@ -59,7 +59,8 @@ export async function createCompany(
       status: 'active',
       invitedAt: dates.createdAt,
     });
-    for (const name of FIRST_REASONS[language]) await createEntry(scope, 'reasons', { name });
+    const reasons = FIRST_REASONS[language].map((name) => ({ name }));
+    await createEntries(scope, 'reasons', reasons);
   });
   return toCompany(company, now);
 }

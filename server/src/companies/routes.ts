@@ -1,4 +1,3 @@
-import { languageFor } from '@retail-loss/domain/languages';
 import {
   companyChangeSchema,
   companySchema,
@@ -9,6 +8,7 @@ import { pageSchema } from '@retail-loss/domain/schemas/sync';
 import { lockCaller } from '../auth/caller';
 import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
+import { languageOf } from '../language';
 import { changeCompany, companiesOf, createCompany, toCompany } from './queries';
 
 export function companyRoutes(api: Api): void {
@@ -20,11 +20,11 @@ export function companyRoutes(api: Api): void {
     {
       schema: { summary: 'Create a company and start its trial', body: newCompanySchema, response },
     },
-    ({ body, caller, headers }) =>
+    (request) =>
       database.transaction(async (tx) => {
-        const language = body.language ?? languageFor(headers['accept-language']);
-        const { user: creator } = await lockCaller(tx, caller);
-        return createCompany(tx, { ...body, language }, { creator, now: clock() });
+        const fields = { ...request.body, language: languageOf(request, request.body) };
+        const { user: creator } = await lockCaller(tx, request.caller);
+        return createCompany(tx, fields, { creator, now: clock() });
       }),
   );
 

@@ -1,7 +1,8 @@
-import { Exact } from '@retail-loss/domain/amounts';
+import { Exact, moneyProblem, toMoney } from '@retail-loss/domain/amounts';
 import { readWithMark } from '@retail-loss/domain/typedNumbers';
 import { forEachInTurns } from '../items/slices';
-import { isNothing, type Cell } from './cells';
+import { isNothing, textOf, type Cell } from './cells';
+import type { Warn } from './notes';
 import type { Line } from './table';
 
 export type Mark = '.' | ',';
@@ -24,7 +25,7 @@ function figuresOf(text: string): string {
     .replace(SPACE_BETWEEN_THOUSANDS, '');
 }
 
-export function holdsNoAmount(cell: Cell | undefined): boolean {
+function holdsNoAmount(cell: Cell | undefined): boolean {
   if (typeof cell !== 'string') return !cell;
   return isNothing(figuresOf(cell)) || /^vari[aá](ble|vel)$/i.test(cell);
 }
@@ -66,10 +67,26 @@ export async function findMark(lines: Line[], field: AmountField): Promise<Mark 
 }
 
 /** Reads by the column's mark, or by the other where the cell itself proves that one. */
-export function readAmount(cell: Cell, mark: Mark): { amount: string; odd: boolean } | null {
+function readAmount(cell: Cell, mark: Mark): { amount: string; odd: boolean } | null {
   const read = readings(cell);
   if (read[mark] !== null) return { amount: read[mark], odd: false };
   const other = mark === '.' ? ',' : '.';
   const amount = read[other];
   return amount !== null && evidenceIn(cell) === other ? { amount, odd: true } : null;
+}
+
+/** Null when it is no amount. Zero is how exports say that they don't know it. */
+export function readMoneyCell(
+  cell: Cell | undefined,
+  mark: Mark,
+  warn: Warn,
+): { money?: string; rounded?: boolean } | null {
+  if (!cell || holdsNoAmount(cell)) return {};
+  const read = readAmount(cell, mark);
+  if (!read) return null;
+  const exact = new Exact(read.amount);
+  const money = toMoney(exact);
+  if (exact.lt(0) || moneyProblem(money)) return null;
+  if (read.odd) warn('other_decimal_mark', textOf(cell));
+  return { money: money === '0.00' ? undefined : money, rounded: !exact.eq(money) };
 }

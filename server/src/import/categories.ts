@@ -3,11 +3,10 @@ import type { Language } from '@retail-loss/domain/languages';
 import { LIMITS } from '@retail-loss/domain/limits';
 import { indexById, survivorOf } from '@retail-loss/domain/merges';
 import { nameKey } from '@retail-loss/domain/names';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { inCompany, type Scope } from '../db/scope';
+import type { Scope } from '../db/scope';
 import { findUncategorised, UNCATEGORISED } from '../items/uncategorised';
-import { entries } from '../lists/table';
+import { selectEntries } from '../lists/queries';
 
 interface Category {
   id: string;
@@ -38,10 +37,7 @@ export async function openCategoryBook(
   scope: Scope,
   { defaultCategoryId, language }: { defaultCategoryId?: string | null; language: Language },
 ): Promise<CategoryBook> {
-  const existing: Category[] = await scope.tx
-    .select()
-    .from(entries)
-    .where(inCompany(scope, entries, eq(entries.list, 'categories')));
+  const existing: Category[] = await selectEntries(scope, 'categories');
   const byId = indexById(existing);
   if (defaultCategoryId && !byId.has(defaultCategoryId)) throw new Refusal('unknown_category');
   const uncategorised = UNCATEGORISED[language];

@@ -2,7 +2,7 @@ import { nameKey, tidyName } from '@retail-loss/domain/names';
 import { stripVTControlCharacters } from 'node:util';
 
 /** A workbook's number cell, which has no decimal mark to guess. */
-export interface NumberCell {
+interface NumberCell {
   digits: string;
 }
 
@@ -20,6 +20,9 @@ export interface Sheet {
   /** Those that hold something, from the top at each call. */
   rows: () => AsyncGenerator<SheetRow>;
 }
+
+/** No catalogue is wider. What lies past these is a stray. */
+export const MAX_COLUMNS = 2000;
 
 const INVISIBLE = /[\p{Cc}\p{Surrogate}\u200b\u200e\u200f\ufeff]/gu;
 // How exports keep a spreadsheet from reading text as a formula or a number.

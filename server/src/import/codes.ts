@@ -33,7 +33,7 @@ export function areGrouped(skus: string[]): boolean {
 
 function splitBarcodes(text: string): string[] {
   if (
-    /^\d{1,3}([.,]\d{3}){2,4}$|^\d[\d ]{7,16}$/.test(text) &&
+    /^\d{1,3}([., ]\d{3}){1,4}$|^\d[\d ]{7,16}$/.test(text) &&
     text.replace(/\D/g, '').length <= 14
   ) {
     return [text.replace(/\D/g, '')];

@@ -1,23 +1,17 @@
-import { Exact, moneyProblem, toMoney, type Unit } from '@retail-loss/domain/amounts';
+import type { Unit } from '@retail-loss/domain/amounts';
 import { Refusal } from '@retail-loss/domain/errors';
 import type { ImportNoteCode } from '@retail-loss/domain/importNotes';
 import { LIMITS } from '@retail-loss/domain/limits';
 import type { ImportLayout, ImportOptions } from '@retail-loss/domain/schemas/itemImport';
 import { forEachInTurns } from '../items/slices';
-import {
-  findMark,
-  holdsNoAmount,
-  readAmount,
-  readings,
-  type AmountField,
-  type Mark,
-} from './amounts';
-import { isNothing, readFlag, textOf, type Cell } from './cells';
+import { findMark, readings, readMoneyCell, type AmountField, type Mark } from './amounts';
+import { isNothing, readFlag, textOf } from './cells';
 import { areGrouped, readBarcodes, readSku } from './codes';
+import { looksGarbled } from './garbled';
 import { describeLayout } from './layout';
 import { Notes, type Warn } from './notes';
 import { readTable, type Line } from './table';
-import { readUnit } from './units';
+import { readUnit, unitInHeader } from './units';
 
 /** What a row says about an item. A field that is undefined leaves the item's own alone. */
 export interface Draft {
@@ -37,22 +31,6 @@ export interface ReadFile {
   layout: ImportLayout;
   drafts: Draft[];
   notes: Notes;
-}
-
-/** Null when it is no amount. Zero is how exports say that they don't know it. */
-function readMoneyCell(
-  cell: Cell | undefined,
-  mark: Mark,
-  warn: Warn,
-): { money?: string; rounded?: boolean } | null {
-  if (!cell || holdsNoAmount(cell)) return {};
-  const read = readAmount(cell, mark);
-  if (!read) return null;
-  const exact = new Exact(read.amount);
-  const money = toMoney(exact);
-  if (exact.lt(0) || moneyProblem(money)) return null;
-  if (read.odd) warn('other_decimal_mark', textOf(cell));
-  return { money: money === '0.00' ? undefined : money, rounded: !exact.eq(money) };
 }
 
 function unitOf({ cells }: Line, warn: Warn): Unit | undefined {
@@ -77,6 +55,8 @@ function faultIn({ cells, broken }: Line): ImportNoteCode | undefined {
 interface Conventions extends Record<AmountField, Mark> {
   /** A "Categories" column lists several, of which the first is taken. */
   listsCategories: boolean;
+  /** What the cost is per, for a row that doesn't say. */
+  unit: Unit | undefined;
   lastLine: Line | undefined;
 }
 
@@ -106,12 +86,24 @@ function readDraft(line: Line, file: Conventions, notes: Notes): Draft | void {
     sku: readSku(textOf(cells.sku), warn),
     barcodes: readBarcodes(textOf(cells.barcodes), warn),
     category: isNothing(category) ? undefined : category,
-    unit: unitOf(line, warn),
+    unit: isNothing(textOf(cells.unit ?? cells.soldByWeight)) ? file.unit : unitOf(line, warn),
     unitCost: cost.money,
     salePrice: price?.money,
     archived: readFlag(textOf(cells.archived)),
     rounded: cost.rounded ?? false,
   };
+}
+
+/** Faults that come from how the file was saved are pointed out once, at their first row. */
+function warnOfWholeFile(drafts: Draft[], notes: Notes): void {
+  const garbledText = ({ name, category = '' }: Draft): string | undefined =>
+    [name, category].find(looksGarbled);
+  const garbled = drafts.find(garbledText);
+  if (garbled) notes.warn(garbled.line, 'text_garbled', garbledText(garbled));
+  const grouped = drafts.find(({ sku }) => sku && /\D/.test(sku));
+  if (grouped && areGrouped(drafts.flatMap(({ sku }) => sku ?? []))) {
+    notes.warn(grouped.line, 'sku_grouped', grouped.sku);
+  }
 }
 
 /** All that can be known of a file without the company's catalogue. */
@@ -135,6 +127,7 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
   const file = {
     unitCost: await markOf('unitCost'),
     salePrice: await markOf('salePrice'),
+    unit: unitInHeader(layout.columns.unitCost ?? ''),
     lastLine: table.lines.at(-1),
     listsCategories: /^categor[ií][ae]s$/i.test(layout.columns.category ?? ''),
   };
@@ -146,9 +139,6 @@ export async function readDrafts(bytes: Buffer, options: ImportOptions): Promise
     const draft = readDraft(line, file, notes);
     if (draft) drafts.push(draft);
   });
-  const grouped = drafts.find(({ sku }) => sku && /\D/.test(sku));
-  if (grouped && areGrouped(drafts.flatMap(({ sku }) => sku ?? []))) {
-    notes.warn(grouped.line, 'sku_grouped', grouped.sku);
-  }
+  warnOfWholeFile(drafts, notes);
   return { layout, drafts, notes };
 }

@@ -42,7 +42,7 @@ interface Vocabulary {
 }
 
 const NOT_AN_AMOUNT =
-  /%|\b(total|margem|margen|margin|markup|lucro|centro|cent(er|re)|data|fecha|date|frete|envio|shipping|method|metodo|currency|moeda|moneda|tipo|type|estoque|stock|inventory|inventario|quantidade|qtde?|cantidad|qty)\b/;
+  /%|\b(total|margem|margen|margin|markup|lucro|centro|cent(er|re|s|avos|imos)|anterior|previous|data|fecha|date|frete|envio|shipping|method|metodo|currency|moeda|moneda|tipo|type|estoque|stock|inventory|inventario|quantidade|qtde?|cantidad|qty)\b/;
 
 const VOCABULARY: Record<ImportField, Vocabulary> = {
   name: {
@@ -76,7 +76,7 @@ const VOCABULARY: Record<ImportField, Vocabulary> = {
     known: `category, categoria, categories, categorias, category name, nome da categoria,
       nombre de la categoría, reporting category, type, product category, categoria do produto,
       categoría del producto, categ_id, grupo, grupo de produtos, departamento, department, família,
-      family, seção, sección, section, rubro, group, setor, linha, línea`,
+      family, seção, sección, section, rubro, group, setor, sector, linha, línea`,
     like: /\b(categor(y|ias?|ies)|grupo|departamento|familia|secao)\b/,
     unlike: /\b(codigo|code|id|google|tags?|fiscal|trib\w*|tax|impuestos?)\b/,
   },
@@ -97,7 +97,9 @@ const VOCABULARY: Record<ImportField, Vocabulary> = {
       purchase price, purchase cost, custo de compra, costo de compra, buying price, buy price,
       supply price, compra`,
     like: /\b(custo|cost[eo]?)\b|\b(preco|precio|valor) .*compra\b|\bpurchase price\b/,
-    unlike: NOT_AN_AMOUNT,
+    unlike: new RegExp(
+      `${NOT_AN_AMOUNT.source}|\\b(caixa|cx|fardo|embalagem|caja|bulto|case|box|pack)\\b`,
+    ),
   },
   salePrice: {
     known: `preço de venda, precio de venta, sales price, selling price, retail price, variant price,

@@ -6,7 +6,9 @@ import {
   type ImportField,
   type ImportLayout,
 } from '@retail-loss/domain/schemas/itemImport';
-import { isBlank, isNothing, readFlag, textOf, type SheetRow } from './cells';
+import { isNothing, readFlag, textOf, type SheetRow } from './cells';
+import { looksGarbled } from './garbled';
+import { findHeader, HEADER_LENGTH, indexOfHeader } from './header';
 import { headerWords, rankHeader, VARIANT_HEADERS } from './headerWords';
 
 /** Where a sheet's table is, and which column holds what. */
@@ -20,9 +22,6 @@ export interface Layout {
   score: number;
 }
 
-/** How far down a title and an export's details can push the header. */
-const HEADER_DEPTH = 30;
-const HEADER_LENGTH = 200;
 const LETTER = /\p{L}/u;
 const DIGIT = /\d/;
 
@@ -49,6 +48,12 @@ function labelsOf(texts: string[]): string[] {
   });
 }
 
+/** Exports fill a cost or price that the shop doesn't use with zeros. */
+function isUnused(field: ImportField, column: string[]): boolean {
+  if (field !== 'unitCost' && field !== 'salePrice') return column.length === 0;
+  return !column.some((value) => /[1-9]/.test(value));
+}
+
 function propose(field: ImportField, texts: string[], values: string[][]): number | undefined {
   const fits = FITS[field] ?? (() => true);
   const candidates = texts.flatMap((text, index) => {
@@ -56,52 +61,11 @@ function propose(field: ImportField, texts: string[], values: string[][]): numbe
     const column = values[index] ?? [];
     if (rank === undefined || !mostly(column, fits)) return [];
     // The SKU's column never depends on the data, or a later export would match other items.
-    return { index, rank, empty: field !== 'sku' && column.length === 0 };
+    // An empty name column would only refuse every row.
+    if (field === 'name' && column.length === 0) return [];
+    return { index, rank, empty: field !== 'sku' && isUnused(field, column) };
   });
   return candidates.sort((a, b) => Number(a.empty) - Number(b.empty) || a.rank - b.rank)[0]?.index;
-}
-
-function indexOfHeader(labels: string[], header: string): number {
-  return labels.findIndex((label) => nameKey(label) === nameKey(header));
-}
-
-function headerTexts({ cells }: SheetRow): string[] {
-  return cells.map((cell) => textOf(cell).slice(0, HEADER_LENGTH));
-}
-
-function headerScore(texts: string[], chosen: ImportColumns): number {
-  const named = texts.filter(Boolean);
-  const recognised = IMPORT_FIELDS.filter((field) => {
-    const header = chosen[field];
-    if (header && indexOfHeader(named, header) >= 0) return true;
-    return named.some((text) => rankHeader(text, field) !== undefined);
-  });
-  return recognised.length + (recognised.includes('name') ? 0.5 : 0);
-}
-
-function usualWidth(rows: SheetRow[]): number {
-  const widths = rows.map(({ cells }) => cells.findLastIndex((cell) => !isBlank(cell)) + 1);
-  return widths.sort((a, b) => a - b)[Math.floor(widths.length / 2)] ?? 0;
-}
-
-function findHeader(
-  head: SheetRow[],
-  chosen: ImportColumns,
-): { row: number; texts: string[]; score: number } {
-  const width = usualWidth(head);
-  const candidates = head.slice(0, HEADER_DEPTH).map((sheetRow) => {
-    const texts = headerTexts(sheetRow);
-    const named = texts.filter(Boolean);
-    const isData = named.some((text) => /^\P{L}+$/u.test(text) && DIGIT.test(text));
-    const isTitle = named.length === 1 && width > 1;
-    const score = isTitle ? 0 : headerScore(texts, chosen);
-    // One familiar word among figures is an item called "Produto 1", not a header.
-    return { row: sheetRow.row, texts, isData, isTitle, score: isData && score < 2 ? 0 : score };
-  });
-  const best = candidates.reduce((a, b) => (b.score > a.score ? b : a));
-  if (best.score > 0) return best;
-  const first = candidates.find(({ isTitle }) => !isTitle) ?? best;
-  return first.isData ? { row: first.row - 1, texts: first.texts.map(() => ''), score: 0 } : first;
 }
 
 /** Reads the layout from a sheet's first rows, of which there is at least one. */
@@ -163,7 +127,10 @@ export function requireColumns(layout: Layout, chosen: ImportColumns): void {
     throw new Refusal('import_unknown_column', { message, details });
   }
   if (layout.fields.name === undefined) {
-    const message = `The file has no column with item names. Choose one of ${found.join(', ')}.`;
+    const remedy = found.some(looksGarbled)
+      ? 'Its accents look garbled, so save it as "CSV UTF-8" or XLSX.'
+      : `Choose one of ${found.join(', ')}.`;
+    const message = `The file has no column with item names. ${remedy}`;
     throw new Refusal('import_no_name_column', { message, details });
   }
 }

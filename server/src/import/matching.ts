@@ -7,7 +7,7 @@ import type { Draft } from './drafts';
 import type { Notes } from './notes';
 
 /** One item, stored or new, and the row that speaks for it. */
-export interface Match {
+interface Match {
   item?: Item;
   draft?: Draft;
   /** The item's barcodes, then those that the row adds. */

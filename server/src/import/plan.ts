@@ -7,11 +7,10 @@ import type {
   ImportResult,
 } from '@retail-loss/domain/schemas/itemImport';
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import type { Scope, WriteScope } from '../db/scope';
 import { loadCatalogue, storeItems } from '../items/queries';
 import { forEachInTurns } from '../items/slices';
-import { createEntry } from '../lists/queries';
+import { createEntries } from '../lists/additions';
 import { openCategoryBook, type CategoryBook } from './categories';
 import type { Draft, ReadFile } from './drafts';
 import { Matcher } from './matching';
@@ -110,9 +109,6 @@ export async function planImport(
 }
 
 export async function applyPlan(scope: WriteScope, { categories, items }: Plan): Promise<void> {
-  for (const { id, name } of categories) {
-    await createEntry(scope, 'categories', { id, name });
-    await setImmediate();
-  }
+  await createEntries(scope, 'categories', categories);
   await storeItems(scope, items);
 }

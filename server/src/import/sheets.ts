@@ -1,17 +1,16 @@
 import { Refusal } from '@retail-loss/domain/errors';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { csvRows, SEPARATORS } from './csvRows';
 import { openWorkbook, type Workbook } from './workbook';
 
-/** What Excel's kinds of CSV are saved in, in Portuguese, Spanish and English. */
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp850', 'mac-roman'];
+/** One code page only: with DOS and Mac on offer, a Windows file's "Baker’s" reads as "Bakerís". */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const WORKBOOK_TYPE = /spreadsheetml|application\/zip/;
 
 /** Every way to read the file as rows: a workbook's sheets, or a text under each separator. */
 export async function openSheets(bytes: Buffer): Promise<Workbook> {
   if (bytes.length === 0) throw new Refusal('import_empty');
-  // Loaded only when they are used, because their tables are large.
-  const { default: iconv } = await import('iconv-lite');
-  const { chardet } = await import('jschardet');
   const { encoding, mimeType } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,

@@ -1,11 +1,12 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { LIMITS } from '@retail-loss/domain/limits';
+import { nameKey } from '@retail-loss/domain/names';
 import {
   IMPORT_FIELDS,
   type ImportColumns,
   type ImportField,
 } from '@retail-loss/domain/schemas/itemImport';
-import { isBlank, textOf, type Cell, type Sheet, type SheetRow } from './cells';
+import { isBlank, isNothing, textOf, type Cell, type Sheet, type SheetRow } from './cells';
 import { SEPARATORS } from './csvRows';
 import { findLayout, requireColumns, type Layout } from './layout';
 import { openSheets } from './sheets';
@@ -36,6 +37,15 @@ async function headOf(sheet: Sheet): Promise<SheetRow[]> {
   return head;
 }
 
+function hasItems({ layout }: Reading): boolean {
+  return layout.headers.some(({ example }) => example);
+}
+
+/** A template's header with nothing under it, however familiar, gives way to a filled sheet. */
+function isBareSheet(reading: Reading): boolean {
+  return reading.sheet.name !== undefined && !hasItems(reading);
+}
+
 /** The sheets, or the separators, starting with the one that looks most like a catalogue. */
 async function rankSheets(sheets: Sheet[], chosen: ImportColumns): Promise<Reading[]> {
   const readings: Reading[] = [];
@@ -44,7 +54,9 @@ async function rankSheets(sheets: Sheet[], chosen: ImportColumns): Promise<Readi
     const head = await headOf(sheet).catch((error: unknown) => void (failure ??= error));
     if (head?.length) readings.push({ sheet, layout: findLayout(head, chosen) });
   }
-  const [best] = readings.sort((a, b) => b.layout.score - a.layout.score);
+  const [best] = readings.sort(
+    (a, b) => Number(isBareSheet(a)) - Number(isBareSheet(b)) || b.layout.score - a.layout.score,
+  );
   // A wrong separator may trip over a quote. If it leaves no table, the right one did.
   if (failure instanceof Error && (!best || best.layout.headers.length === 1)) throw failure;
   return readings;
@@ -59,10 +71,12 @@ function swallowsRows(cell: Cell, width: number): boolean {
 async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
   const { headerRow, headers, fields } = layout;
   const nameVariant = variantNamer(layout);
+  const headerKeys = headers.map(({ header }) => nameKey(header));
   const isHeader = (cells: Line['cells']): boolean =>
-    IMPORT_FIELDS.every(
-      (field) => !cells[field] || cells[field] === headers[fields[field] ?? -1]?.header,
-    );
+    IMPORT_FIELDS.every((field) => {
+      const text = textOf(cells[field]);
+      return isNothing(text) || nameKey(text) === headerKeys[fields[field] ?? -1];
+    });
   const lines: Line[] = [];
   let count = 0;
   for await (const { row, cells: all } of sheet.rows()) {
@@ -76,7 +90,7 @@ async function readLines(sheet: Sheet, layout: Layout): Promise<Line[]> {
       if (text) cells[field] = typeof cell === 'string' ? text : cell;
       broken ||= swallowsRows(cell, headers.length);
     }
-    // Also skips a row with nothing of ours in it, such as a product's second image.
+    // Also skips a row with nothing of ours in it, such as a product's second image or a rule.
     if (isHeader(cells)) continue;
     const total = TOTAL.exec(textOf(all.find((cell) => !isBlank(cell))))?.[0];
     lines.push({ row, cells: nameVariant(cells, all), broken, total });
@@ -91,7 +105,7 @@ export async function readTable(
   const { sheets, close } = await openSheets(bytes);
   try {
     const [best, ...others] = await rankSheets(sheets, chosen);
-    if (!best?.layout.headers.some(({ example }) => example)) throw new Refusal('import_empty');
+    if (!best || !hasItems(best)) throw new Refusal('import_empty');
     const { sheet, layout } = best;
     requireColumns(layout, chosen);
     const lines = await readLines(sheet, layout);

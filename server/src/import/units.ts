@@ -1,5 +1,6 @@
 import type { Unit } from '@retail-loss/domain/amounts';
 import { nameKey } from '@retail-loss/domain/names';
+import { headerWords } from './headerWords';
 
 const WORDS: Record<Unit, RegExp> = {
   kg: /^(kg?|(ki|qui)lo(gram[aom]?e?)?|peso|weight|granel)s?$/,
@@ -12,4 +13,15 @@ const WORDS: Record<Unit, RegExp> = {
 export function readUnit(text: string): Unit | undefined {
   const [word = ''] = /^[a-z]+/.exec(nameKey(text).replace(/^(por|per|a) /, '')) ?? [];
   return (['kg', 'l', 'un'] as const).find((unit) => WORDS[unit].test(word));
+}
+
+/** The unit that a cost column's header names: "Custo (R$/kg)", "Cost per litre". */
+export function unitInHeader(header: string): Unit | undefined {
+  const words = headerWords(header);
+  // "Cost of 5 kg" is a pack's, and "peso" may be the currency.
+  if (/\d|peso/.test(words)) return undefined;
+  const units = new Set(words.split(' ').map(readUnit));
+  units.delete(undefined);
+  const [unit] = units;
+  return units.size === 1 && unit !== 'un' ? unit : undefined;
 }

@@ -1,43 +1,16 @@
 import { Refusal } from '@retail-loss/domain/errors';
-import { LIMITS } from '@retail-loss/domain/limits';
 import { once } from 'node:events';
-import { Readable } from 'node:stream';
 import { Worker } from 'node:worker_threads';
-import { Parse, type Entry } from 'unzipper-esm';
 import { rootCause } from '../failures';
-import type { Sheet, SheetRow } from './cells';
+import { MAX_COLUMNS, type Sheet, type SheetRow } from './cells';
+import { refuseOversized } from './workbookLimits';
 
-/** Room for the largest import. A sheet that spreads a few cells over millions needs more. */
+/** Room for the largest import. */
 const WORKER_MEGABYTES = 512;
 
 export interface Workbook {
   sheets: Sheet[];
   close: () => Promise<unknown>;
-}
-
-type SizedEntry = Entry & { vars: { uncompressedSize: number } };
-
-/** Unpacks without keeping anything, since the sizes that an archive states may be false. */
-async function refuseOversized(bytes: Buffer): Promise<void> {
-  let [stated, unpacked] = [0, 0];
-  const measure = async (entry: SizedEntry): Promise<void> => {
-    stated += entry.vars.uncompressedSize;
-    if (stated > LIMITS.importUnpackedBytes) throw new Refusal('import_too_large');
-    for await (const chunk of entry as AsyncIterable<Buffer>) {
-      unpacked += chunk.length;
-      if (unpacked > LIMITS.importUnpackedBytes) throw new Refusal('import_too_large');
-    }
-  };
-  let last = Promise.resolve();
-  await new Promise((resolve, reject) => {
-    Readable.from([bytes])
-      .pipe(Parse())
-      .on('entry', (entry: SizedEntry) => void (last = measure(entry)).catch(reject))
-      .on('error', reject)
-      .on('finish', resolve);
-  });
-  // The archive has finished once it is read, which can be before its last file is unpacked.
-  await last;
 }
 
 function refuse(error: unknown): never {
@@ -51,7 +24,7 @@ function refuse(error: unknown): never {
 export async function openWorkbook(bytes: Buffer): Promise<Workbook> {
   await refuseOversized(bytes).catch(refuse);
   const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), {
-    workerData: bytes,
+    workerData: { bytes, maxColumns: MAX_COLUMNS },
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: WORKER_MEGABYTES },
   });

@@ -14,12 +14,20 @@ function toCell(value) {
   return value instanceof Date ? (value.toJSON() ?? '') : String(value);
 }
 
-const sheets = (await readWorkbook(Buffer.from(workerData))).map(({ sheet, data }) => ({
-  name: sheet,
-  rows: data
-    .map((values, index) => ({ row: index + 1, values }))
-    .filter(({ values }) => values.some((value) => value !== null)),
-}));
+function toSheet({ sheet: name, data }) {
+  const rows = [];
+  let width = 0;
+  for (const [index, values] of data.entries()) {
+    values.length = Math.min(values.length, workerData.maxColumns);
+    const used = values.findLastIndex((value) => value !== null) + 1;
+    if (used > 0) rows.push({ row: index + 1, values });
+    width = Math.max(width, used);
+  }
+  for (const { values } of rows) values.length = width;
+  return { name, rows };
+}
+
+const sheets = (await readWorkbook(Buffer.from(workerData.bytes))).map(toSheet);
 
 parentPort.on('message', ({ sheet, start }) => {
   const rows = sheets[sheet].rows.slice(start, start + ROWS_PER_MESSAGE);

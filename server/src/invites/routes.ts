@@ -1,4 +1,3 @@
-import { languageFor } from '@retail-loss/domain/languages';
 import { idParams } from '@retail-loss/domain/schemas/fields';
 import {
   invitePreviewSchema,
@@ -17,6 +16,7 @@ import { rootCause } from '../failures';
 import { PUBLIC, type Api } from '../http/api';
 import { publicOrigin } from '../http/origin';
 import { readTenant, writeTenant } from '../http/tenant';
+import { languageOf } from '../language';
 import { INVITE_MAIL } from '../mail/messages';
 import { answerInvite, previewInvite } from './invitee';
 import { createInvite, openInvites, revokeInvite, toInvite } from './queries';
@@ -28,7 +28,7 @@ async function mailInvite(
   companyName: string,
 ): Promise<boolean> {
   const { services } = request.server;
-  const language = request.body.language ?? languageFor(request.headers['accept-language']);
+  const language = languageOf(request, request.body);
   // Without PUBLIC_URL the link's host is whatever the caller's request claimed.
   const link = services.config.PUBLIC_URL ? invite.link : null;
   try {

@@ -1,4 +1,3 @@
-import { languageFor } from '@retail-loss/domain/languages';
 import { idParams } from '@retail-loss/domain/schemas/fields';
 import {
   itemChangeSchema,
@@ -9,6 +8,7 @@ import {
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { writeTenant } from '../http/tenant';
+import { languageOf } from '../language';
 import { changeItem, changeItems, createItem } from './queries';
 
 export function itemRoutes(api: Api): void {
@@ -18,11 +18,8 @@ export function itemRoutes(api: Api): void {
     '/items',
     { schema: { summary: 'Add an item', body: newItemSchema, response } },
     (request) => {
-      const { body, headers } = request;
-      const language = body.language ?? languageFor(headers['accept-language']);
-      return writeTenant(request, 'editSetup', (tenant) =>
-        createItem(tenant, { ...body, language }),
-      );
+      const fields = { ...request.body, language: languageOf(request, request.body) };
+      return writeTenant(request, 'editSetup', (tenant) => createItem(tenant, fields));
     },
   );
 

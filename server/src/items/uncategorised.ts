@@ -1,9 +1,10 @@
+import { inListOrder } from '@retail-loss/domain/entryChoices';
 import type { Language } from '@retail-loss/domain/languages';
 import { nameKey } from '@retail-loss/domain/names';
-import { eq } from 'drizzle-orm';
 import { isAnyOf } from '../db/batches';
-import { inCompany, type Scope, type WriteScope } from '../db/scope';
-import { createEntry } from '../lists/queries';
+import type { Scope, WriteScope } from '../db/scope';
+import { createEntry } from '../lists/additions';
+import { selectEntries } from '../lists/queries';
 import { entries } from '../lists/table';
 
 export const UNCATEGORISED: Record<Language, string> = {
@@ -14,12 +15,7 @@ export const UNCATEGORISED: Record<Language, string> = {
 /** In whichever language it was created, so that a mixed team shares one. */
 export async function findUncategorised(scope: Scope): Promise<string | undefined> {
   const named = isAnyOf(entries.nameKey, Object.values(UNCATEGORISED).map(nameKey));
-  const [category] = await scope.tx
-    .select({ id: entries.id })
-    .from(entries)
-    .where(inCompany(scope, entries, eq(entries.list, 'categories'), named))
-    .orderBy(entries.sortOrder);
-  return category?.id;
+  return inListOrder(await selectEntries(scope, 'categories', named))[0]?.id;
 }
 
 export async function uncategorisedId(scope: WriteScope, language: Language): Promise<string> {

@@ -16,9 +16,10 @@ import { idParams } from '@retail-loss/domain/schemas/fields';
 import { onlyRow } from '../db/database';
 import type { Api } from '../http/api';
 import { writeTenant } from '../http/tenant';
+import { createEntries, createEntry } from './additions';
 import { changeEntry, reorderEntries } from './changes';
 import { mergeEntries, unmergeEntries } from './merges';
-import { createEntries, createEntry, loadEntry } from './queries';
+import { loadEntry } from './queries';
 
 /** A whole list of the longest names, at up to three bytes a character, and their other fields. */
 const BATCH_BYTES = LIMITS.entriesPerList * LIMITS.nameLength * 4;
