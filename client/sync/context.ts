@@ -1,12 +1,14 @@
 import type { SyncApi } from '@/api/syncApi';
 import type { LocalDb } from '@/db/localDb';
 import type { LearningClock } from './clock';
+import type { Pace } from './pace';
 
 /** What each step of a sync works with. */
 export interface SyncContext {
   db: LocalDb;
   api: SyncApi;
   clock: LearningClock;
+  pace: Pace;
   userId: string;
 }
 

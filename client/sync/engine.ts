@@ -27,6 +27,8 @@ export interface SyncEngine {
   syncNow: () => Promise<void>;
   /** Pulls the company and its setup, without waiting for losses or photos. */
   pullSetup(): Promise<unknown>;
+  /** Makes a long pull store less at once for a while, so that a form never waits on it. */
+  giveWay: () => void;
   loadPhoto(id: string): Promise<PhotoFile>;
   setConnected: (connected: boolean) => void;
   getStatus(): EngineStatus;
@@ -130,6 +132,7 @@ export function createEngine(
     },
     syncNow,
     pullSetup: runner.pullSetup,
+    giveWay: context.pace.giveWay,
     loadPhoto: (id) => loadPhoto(context, id),
     setConnected(connected) {
       report({ online: connected });

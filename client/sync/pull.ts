@@ -15,8 +15,6 @@ export type Pull = (
   shouldPause?: () => boolean,
 ) => Promise<boolean>;
 
-/** Short enough that a Save which waits behind one is not felt. */
-const ROWS_PER_TRANSACTION = 500;
 /** Screens rerun their queries at each announcement, so a long pull makes few. */
 const ANNOUNCE_EVERY = 3 * SECOND;
 
@@ -37,7 +35,7 @@ function after(position: FeedPosition, page: Page<unknown>): FeedPosition {
   };
 }
 
-export function createPull({ db: local, api, clock }: SyncContext): Pull {
+export function createPull({ db: local, api, clock, pace }: SyncContext): Pull {
   const stride = createStride(LIMITS.rowsPerPage);
 
   /** The cursor is stored with the last rows, so an interrupted page is only pulled again. */
@@ -48,22 +46,19 @@ export function createPull({ db: local, api, clock }: SyncContext): Pull {
     state: SyncState,
   ): Promise<boolean> {
     const recovering = (await local.read((db) => getValue(db, 'recovery'))) !== null;
-    for (let start = 0; start === 0 || start < rows.length; start += ROWS_PER_TRANSACTION) {
-      const some = rows.slice(start, start + ROWS_PER_TRANSACTION);
+    const left = [...rows];
+    do {
+      const some = left.splice(0, pace.rowsPerTransaction());
+      const ids = some.map(({ id }) => id);
       const stored = await local.write([], async (db) => {
         if (!(await stillHolds(db, state))) return false;
         await FEED_STORES[feed].store(db, some);
-        if (recovering)
-          await confirmRows(
-            db,
-            feed,
-            some.map(({ id }) => id),
-          );
-        if (start + ROWS_PER_TRANSACTION >= rows.length) await saveFeed(db, next);
+        if (recovering) await confirmRows(db, feed, ids);
+        if (left.length === 0) await saveFeed(db, next);
         return true;
       });
       if (!stored) return false;
-    }
+    } while (left.length > 0);
     return true;
   }
 

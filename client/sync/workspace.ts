@@ -8,6 +8,7 @@ import type { Device } from '@/platform/types';
 import { checkIn } from './checkIn';
 import { createClock } from './clock';
 import { createEngine, type SyncEngine } from './engine';
+import { createPace } from './pace';
 
 /** One user's open copy of one company. */
 export interface Workspace extends Recorder {
@@ -32,7 +33,7 @@ export async function openWorkspace(
     const api = connection.companyApi(owner.userId, owner.companyId);
     const clock = createClock(device.now, await db.read((reader) => getValue(reader, 'clock')));
     const syncApi = createSyncApi(api, connection.publicApi, requests.signal);
-    const context = { db, clock, api: syncApi, userId: owner.userId };
+    const context = { db, clock, api: syncApi, pace: createPace(device.now), userId: owner.userId };
     const { company, role } =
       (await db.read((reader) => getValue(reader, 'standing'))) ?? (await checkIn(context));
     const engine = createEngine(context, device, copyName(owner), onRemoved);

@@ -23,7 +23,11 @@ export function useKeptDraft<State extends FormState<unknown>>(
   form: StoreApi<State>,
   holdsWork: (state: State) => boolean,
 ): void {
-  const { db: local, clock } = useWorkspace();
+  const { db: local, clock, engine } = useWorkspace();
+  useEffect(() => {
+    engine.giveWay();
+    return form.subscribe(engine.giveWay);
+  }, [form, engine]);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stored: Pick<State, 'id' | 'photos'> | null = null;

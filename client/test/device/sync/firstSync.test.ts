@@ -38,6 +38,8 @@ test('a first sync brings the catalogue first, blocks nothing, and resumes where
   switchboard.clear();
   await phone.restart();
   stage.takeRequests();
+  // The rest is stored in small transactions, as while someone records.
+  phone.workspace.engine.giveWay();
   await phone.sync();
   const pages = stage.takeRequests().filter((request) => request.includes('/api/losses'));
   expect(pages).toEqual([expect.stringContaining('since=')]);
