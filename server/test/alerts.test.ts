@@ -1,4 +1,5 @@
 import { DAY, SECOND } from '@retail-loss/domain/durations';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { ok } from './support/people';
@@ -10,7 +11,7 @@ const clock = testClock(START);
 let server, shop, goal;
 
 beforeAll(async () => {
-  server = await startServer({ clock });
+  server = await startServer({ clock, env: { LOG_LEVEL: 'silent' } });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
@@ -54,6 +55,18 @@ describe('alerts', () => {
     expect((await pullAll(manager, 'goals')).rows).toMatchObject([
       { lastAlertLevel: 'warn80', alertMonth: '2026-01' },
     ]);
+  });
+
+  test('an upload that the database fails leaves no alert and no total behind', async () => {
+    await server.services.database.direct.execute(
+      sql`alter table losses add check (note <> 'fails in the database')`,
+    );
+    const losses = [buildLoss(shop, { value: '900', note: 'fails in the database' })];
+    expect((await shop.admin.post('/sync/losses', { losses })).code).toBe('internal');
+    await lose('10');
+    expect(await levelsOf()).toEqual([]);
+    await lose('790');
+    expect(await alertsOf()).toMatchObject([{ level: 'warn80', total: '800.00' }]);
   });
 
   test('799.99 of 1,000 is quiet, 800 warns and 1,000 is over', async () => {

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openPostgres } from '../src/db/postgres';
+import { loadStored } from '../src/losses/known';
 import { call } from './support/people';
 import { buildLoss, createShop, uploadLosses } from './support/shop';
 import { createPostgresDatabase, POSTGRES_URL } from './support/testDatabase';
@@ -17,6 +18,31 @@ describe.runIf(POSTGRES_URL)('on PostgreSQL', () => {
     await Promise.all(databases.map((database) => database.close()));
     await drop();
     expect(rows).toEqual([{ superuser: 'off', once: true }]);
+  });
+
+  test('a batch looks up only its own losses, also before the planner has statistics', async () => {
+    const server = await startServer();
+    onTestFinished(server.stop);
+    const { database } = server.services;
+    await database.direct.execute(sql`alter table losses set (autovacuum_enabled = false)`);
+    const shop = await createShop(server);
+    const batch = () => Array.from({ length: 500 }, () => buildLoss(shop));
+    const known = batch();
+    for (const losses of [known, batch(), batch(), batch()])
+      await uploadLosses(shop.admin, ...losses);
+
+    await database.transaction(async (tx) => {
+      const rowsRead = async () => {
+        const { rows } = await tx.execute(sql`
+          select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables
+          where relname = 'losses'`);
+        return Number(rows[0].count);
+      };
+      const before = await rowsRead();
+      const { stored } = await loadStored({ tx, company: shop.company }, known);
+      expect(stored.size).toBe(500);
+      expect((await rowsRead()) - before).toBe(500);
+    });
   });
 
   test('the server outlives connections dropped while idle and in mid-request', async () => {

@@ -11,8 +11,9 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
+import { readBatch } from './batch';
 import { loadLoss, lossHistory, visibleLosses } from './queries';
-import { readBatch, storeBatch } from './upload';
+import { storeBatch } from './upload';
 
 /** Room for a full batch in which every note is as long as it can be, and escaped. */
 const BATCH_BYTES = LIMITS.lossesPerBatch * (LIMITS.noteLength * 6 + 2000);
