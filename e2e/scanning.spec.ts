@@ -85,8 +85,15 @@ test('a manager picks a layout, and a typing scanner fills the form', async ({ p
   await expect(field(page, 'Value')).toHaveValue('18.00');
 
   await page.getByRole('radio', { name: 'Damage' }).click();
-  await field(page, 'Quantity').selectText();
+  await field(page, 'Quantity').focus();
+  // A digit that might start a scan shows by the time that its key is let go.
+  const atKeyUp = await field(page, 'Quantity').evaluateHandle((input: HTMLInputElement) => {
+    const texts = [];
+    input.addEventListener('keyup', () => texts.push(input.value));
+    return texts;
+  });
   await page.keyboard.type('12');
+  expect(await atKeyUp.jsonValue()).toEqual(['1', '12']);
   await expect(field(page, 'Value')).toHaveValue('54.00');
   await page.keyboard.press('Enter');
   await expect(field(page, 'Search items')).toHaveValue('');

@@ -1,4 +1,5 @@
 import { looksScanned, mayStartScan, SCANNER_KEY_GAP } from '@retail-loss/domain/typedScans';
+import { canReplayTo, preview, replay } from './heldKeys.web';
 import type { ListenForScanner, ScannerHost } from './scannerKeys.types';
 
 /** The window hears every key, so the browser needs no host. */
@@ -14,38 +15,26 @@ function characterOf({ key, ctrlKey, metaKey, repeat, isComposing }: KeyboardEve
   return key?.length === 1 && !ctrlKey && !metaKey && !repeat && !isComposing ? key : null;
 }
 
-function isField(target: unknown): target is HTMLInputElement | HTMLTextAreaElement {
-  return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
-}
-
-/** A date field has no caret, so a key held back from it could not be given back. */
-function canReplayTo(target: unknown): boolean {
-  return !isField(target) || target.selectionStart !== null;
-}
-
-function replay({ target, key, code }: KeyboardEvent): void {
-  const copy = new KeyboardEvent('keydown', { key, code, bubbles: true, cancelable: true });
-  if (!target?.dispatchEvent(copy) || !isField(target) || target.readOnly) return;
-  const { selectionStart, selectionEnd, value, maxLength } = target;
-  if (selectionStart === selectionEnd && value.length === maxLength) return;
-  target.setRangeText(key, selectionStart ?? 0, selectionEnd ?? 0, 'end');
-  target.dispatchEvent(new InputEvent('input', { bubbles: true, inputType: 'insertText' }));
-}
-
 /**
- * Holds back keys that may be a scan, so that no field ever sees one. When the burst turns out to
- * be a person's typing, its keys are given back in order.
+ * Holds back keys that may be a scan, so that no form ever takes one in. They show at once, and
+ * when the burst turns out to be a person's typing, they are given back in order.
  */
 export const listenForScanner: ListenForScanner = (onScan) => {
-  let held: KeyboardEvent[] = [];
+  let held: { event: KeyboardEvent; erase: () => void }[] = [];
   let lastPassedAt = -Infinity;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
+  function release(): KeyboardEvent[] {
+    clearTimeout(pause);
+    const keys = held.map(({ event }) => event);
+    for (const { erase } of held.reverse()) erase();
+    held = [];
+    return keys;
+  }
+
   /** Ends the burst, and tells whether it was a scan. */
   function settle(): boolean {
-    clearTimeout(pause);
-    const keys = held;
-    held = [];
+    const keys = release();
     const burst = keys.map(characterOf).join('');
     const scanned = looksScanned(burst);
     if (scanned) onScan(burst);
@@ -74,7 +63,7 @@ export const listenForScanner: ListenForScanner = (onScan) => {
       return;
     }
     swallow(event);
-    held.push(event);
+    held.push({ event, erase: preview(event) });
     clearTimeout(pause);
     pause = setTimeout(settle, SCANNER_KEY_GAP);
   }
@@ -85,7 +74,6 @@ export const listenForScanner: ListenForScanner = (onScan) => {
   window.addEventListener('pointerdown', settle, first);
   return () => {
     listening.abort();
-    clearTimeout(pause);
-    held.forEach(replay);
+    release().forEach(replay);
   };
 };

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_LENGTH } from '@retail-loss/domain/lossEntry';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View, type TextInput } from 'react-native';
+import { useContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, Pressable, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { InputContext } from '@/components/inputContext';
 import { radius, size, space, typography } from '@/constants/scales';
@@ -35,6 +35,16 @@ export function AmountInput(props: AmountInputProps): ReactElement {
   useEffect(() => {
     if (active && focusing) input.current?.focus();
   }, [active, focusing]);
+  // On the web `selectTextOnFocus` acts a moment late, and would select a digit typed meanwhile.
+  const selected = active && replacing;
+  const selection = useMemo(
+    () => (selected ? { start: 0, end: text.length } : undefined),
+    [selected, text],
+  );
+  const selecting =
+    Platform.OS === 'web'
+      ? { selection }
+      : { selectTextOnFocus: text !== '' && (replacing || !active) };
 
   return (
     <Pressable
@@ -61,7 +71,7 @@ export function AmountInput(props: AmountInputProps): ReactElement {
             maxLength={MAX_AMOUNT_LENGTH}
             maxFontSizeMultiplier={2}
             selectionColor={colors.accent}
-            selectTextOnFocus={text !== '' && (replacing || !active)}
+            {...selecting}
             submitBehavior="submit"
             blurOnSubmit={false}
             onChangeText={props.onChangeText}
