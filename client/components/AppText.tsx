@@ -4,7 +4,7 @@ import type { Palette } from '@/constants/colors';
 import { typography } from '@/constants/scales';
 import { useColors } from '@/constants/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   tone?: keyof Palette;
   centered?: boolean;

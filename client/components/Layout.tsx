@@ -25,6 +25,11 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideFrom;
 }
 
+/** A window in which a form and its keypad leave no room to spare. */
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < size.shortUnder;
+}
+
 interface GridProps {
   /** Columns on a phone. */
   narrow?: number;

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -13,8 +12,15 @@ export function Loading(): ReactElement {
   return <ActivityIndicator aria-label={t('common.loading')} color={accent} style={styles.wait} />;
 }
 
+/** A query's result, or several taken as one. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
 interface LoadedProps<Data> {
-  query: UseQueryResult<Data>;
+  query: Loadable<Data>;
   children: (data: Data) => ReactNode;
 }
 
@@ -22,7 +28,7 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
-  if (!query.isError) return <Loading />;
+  if (!query.error) return <Loading />;
   return (
     <EmptyState
       icon="alert-circle"

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Page, type PageProps } from './Page';
+import { useHardwareBack } from './useHardwareBack';
 
 /** A screen opened by a link has nothing behind it, so Back leads Home. */
 export function goBack(): void {
@@ -23,6 +24,8 @@ interface ScreenProps extends PageProps {
 /** An inner screen: a back arrow, a centred title and one action. */
 export function Screen({ title, action, onBack = goBack, ...page }: ScreenProps): ReactElement {
   const { t } = useTranslation();
+  // The system's Back must ask about unsaved changes too.
+  useHardwareBack(onBack, useIsFocused() && onBack !== goBack);
   const header = (
     <Row gap="xs" style={styles.bar}>
       <Row style={styles.side}>

@@ -7,13 +7,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius } from '@/constants/scales';
 import { useColors } from '@/constants/theme';
 import { InputContext, type InputComponent } from './inputContext';
 import { SheetHeader, sheetStyles, type SheetProps } from './SheetParts';
+import { useHardwareBack } from './useHardwareBack';
 
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -34,13 +35,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     return () => modal?.dismiss();
   }, []);
 
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   // Only its owner closes a sheet, so that it can first ask about unsaved text.
   const backdrop = (props: BottomSheetBackdropProps): ReactElement => (

@@ -1,4 +1,5 @@
 import { SECOND } from '@retail-loss/domain/durations';
+import { useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -30,7 +31,8 @@ export function showToast(message: Message): void {
 
 function MessageCard({ text, tone = 'accent', action }: Message): ReactElement {
   const styles = useStyles();
-  const width = useIsWide() ? styles.wide : styles.narrow;
+  const overTab = useSegments().some((segment) => segment === '(tabs)');
+  const width = useIsWide() ? styles.wide : overTab ? styles.besideGear : styles.besideBack;
   // Good news stays within the title bar, however long an item's name. A problem is told in full.
   const lines = tone === 'accent' ? 2 : undefined;
   return (
@@ -57,7 +59,7 @@ const CONFIG: ToastConfig = {
   message: ({ isVisible, props }) => (isVisible ? <MessageCard {...(props as Message)} /> : null),
 };
 
-/** Toasts lie over the title bar, where they hide neither the keypad, Save nor Back. */
+/** Toasts lie over the title bar, where they hide neither the keypad, Save, Back nor the gear. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   return <Toast config={CONFIG} topOffset={top + space.xs} swipeable={false} />;
@@ -74,7 +76,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },
-  narrow: { alignSelf: 'stretch', marginLeft: size.tall, marginRight: space.sm },
-  wide: { width: size.formColumn },
+  besideBack: { alignSelf: 'stretch', marginLeft: size.tall, marginRight: space.sm },
+  besideGear: {
+    alignSelf: 'stretch',
+    minHeight: size.tall + space.md,
+    marginLeft: space.sm,
+    marginRight: size.tall + space.xs,
+  },
+  wide: { width: size.sheetColumn - size.tall, marginLeft: size.tall },
   text: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
 }));

@@ -21,6 +21,7 @@ export const size = {
   wideColumn: 1080,
   /** From this window width the app shows a side rail and grids. */
   wideFrom: 900,
+  shortUnder: 720,
   rail: 220,
 } as const;
 
