@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@retail-loss/domain/durations';
 import { addMember, pullAll } from '../server/test/support/shop';
-import { startSwitchboard, type Switchboard } from '../server/test/support/switchboard';
 import {
   button,
   expectAccessible,
@@ -11,16 +10,8 @@ import {
   signInAs,
   syncChip,
 } from './support/actions';
-import { expect, test as base } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { chooseItem, recordLoss, saveLoss, tapKeys } from './support/record';
-
-const test = base.extend<{ switchboard: Switchboard }>({
-  switchboard: async ({ server }, use) => {
-    const switchboard = await startSwitchboard(server);
-    await use(switchboard);
-    await switchboard.stop();
-  },
-});
 
 const WITHIN_A_MINUTE = { timeout: MINUTE };
 const listed = (page: Page, status: string) => button(page, new RegExp(`^Milk, .*${status}$`));
@@ -101,14 +92,20 @@ test('refused losses show their reason, and can be retried or discarded', async 
   await recordLoss(page, { quantity: '1' });
   await recordLoss(page, { quantity: '2' });
   await button(page, 'Back').click();
-  await syncChip(page, '2 need attention').click();
+  await expect(syncChip(page, '2 need attention')).toBeVisible();
+  await button(page, 'View').click();
   const problems = page.getByRole('group', { name: 'Milk' });
   await expect(shown(problems.first(), 'Your role does not allow this.')).toBeVisible();
   await expectAccessible(page);
 
   switchboard.clear();
-  await button(problems.first(), 'Discard').click();
+  await button(page, 'Back').click();
+  await button(page, /^Milk, R\$\s4\.50,/).click();
+  await button(problems, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();
+  // The page of a loss that is gone closes.
+  await expect(syncChip(page, '1 needs attention')).toBeVisible();
+  await button(page, 'View').click();
   await expect(problems).toHaveCount(1);
   await button(problems, 'Try again').click();
   await expect(shown(page, 'Everything on this device is on the server.')).toBeVisible();

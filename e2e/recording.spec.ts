@@ -10,6 +10,7 @@ import {
   goOnline,
   shown,
   signInAs,
+  syncChip,
   wording,
 } from './support/actions';
 import { DESKTOP } from './support/browser';
@@ -75,9 +76,13 @@ test('Check 2: Prefilled value', async ({ page, shop }) => {
   await expect(shown(page, /^Today: 1 loss/)).toBeVisible();
   const saved = { quantity: '3.000', value: '13.50', createdBy: shop.admin.userId };
   await expect.poll(() => storedLosses(shop)).toMatchObject([saved]);
+
+  await recordLoss(page, { quantity: '2' });
   await button(page, 'Undo').click();
-  await expect(shown(page, /^Today: 0 losses/)).toBeVisible();
-  await expect.poll(() => storedLosses(shop)).toMatchObject([{ deleted: true }]);
+  await expect
+    .poll(() => storedLosses(shop))
+    .toMatchObject([{ deleted: false }, { deleted: true }]);
+  await expect(shown(page, /^Today: 1 loss/)).toBeVisible();
 });
 
 test('an operator back after three days records offline in few taps', async ({ page, shop }) => {
@@ -95,9 +100,8 @@ test('an operator back after three days records offline in few taps', async ({ p
   );
   await uploadLosses(operator, ...history);
 
-  const hints = page.waitForResponse('**/api/hints');
   await signInAs(page, operator);
-  await (await hints).finished();
+  await expect(syncChip(page, 'Synced')).toBeVisible();
   await goOffline(page);
   const inputs = async (today, steps) => {
     const count = await countInputs(page);

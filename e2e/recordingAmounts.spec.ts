@@ -60,6 +60,23 @@ test('amounts are read exactly, and each error stands by its field', async ({ pa
   await expect.poll(() => storedLosses(shop)).toMatchObject([{ quantity: '2.000', value: '8.50' }]);
 });
 
+test('with every field in error, the form still fits the smallest phone', async ({
+  page,
+  shop,
+}) => {
+  const name = 'Wholemeal yoghurt with pieces of strawberry, 1.25 kg bottle';
+  await addItem(shop, name, 'un', '0');
+  await ok(shop.admin.post('/sectors', { name: 'Cold room' }));
+  await signInAs(page, shop.admin);
+  await chooseItem(page, name);
+  await quantity(page).fill('0.0004');
+  await save(page);
+  await expect(page.getByRole('alert')).toHaveCount(4);
+  for (const edge of [page.getByRole('heading', { name }), button(page, '0')]) {
+    await expect(edge).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('scans fill the form, and a slip is questioned once', async ({ page, shop }) => {
   await ok(shop.admin.patch(`/companies/${shop.company.id}`, { scaleLabel: '2CCCC0TTTTTT' }));
   await addItem(shop, 'Steak', 'kg', '28.00', { sku: '123', salePrice: '39.92' });

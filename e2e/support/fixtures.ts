@@ -1,11 +1,14 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createShop, type Shop } from '../../server/test/support/shop';
+import { startSwitchboard, type Switchboard } from '../../server/test/support/switchboard';
 import { startServer, type TestServer } from '../../server/test/support/testServer';
 import { PHONE, WEB_ROOT } from './browser';
 
 interface TestFixtures {
   /** A new company on the shared server, with Dairy, Shop floor and Milk at 4.50. */
   shop: Shop;
+  /** A proxy in front of the server, which can be set to fail. */
+  switchboard: Switchboard;
   /** Opens a page in another browser, with storage of its own. */
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
 }
@@ -22,6 +25,11 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
   ],
   baseURL: ({ server }, use) => use(server.url),
   shop: async ({ server }, use) => use(await createShop(server)),
+  switchboard: async ({ server }, use) => {
+    const switchboard = await startSwitchboard(server);
+    await use(switchboard);
+    await switchboard.stop();
+  },
   openDevice: async ({ browser, baseURL }, use) => {
     const contexts = [];
     await use(async (options) => {

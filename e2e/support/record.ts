@@ -6,7 +6,7 @@ export const itemButton = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name.replace(/\W/g, '\\$&')},`) });
 
 /** An item among the search results, which unlike its tile names the category. */
-export const resultButton = (page: Page, name: string) =>
+const resultButton = (page: Page, name: string) =>
   itemButton(page, name).filter({ hasText: ' · ' });
 
 /** Taps the keypad's keys. */

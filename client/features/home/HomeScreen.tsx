@@ -25,8 +25,8 @@ export function HomeScreen(): ReactElement {
         {/* Banners come below the button, so that one that appears never moves it. */}
         <Column gap="md" style={wide && styles.actions}>
           <RecordButton />
-          <SubscriptionBanner />
           <SyncBanners />
+          <SubscriptionBanner />
           <WaitingDrafts />
           {setsUp && <FirstSteps />}
           <TodayCard />

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { useFormat } from '@/components/useFormat';
 import { useTodayTotal } from '@/features/losses/useTodayTotal';
+import { useSyncStatus } from '@/store/sync';
 import { useCan } from '@/store/workspace';
 
 export function TodayCard(): ReactElement {
@@ -15,6 +16,9 @@ export function TodayCard(): ReactElement {
   const format = useFormat();
   const title = t(useCan('seeAllLosses') ? 'home.today.company' : 'home.today.own');
   const { data: total, error } = useTodayTotal();
+  const partial = useSyncStatus(({ firstSync }) => firstSync !== null);
+  const losses = total && t('common.losses', { count: total.count });
+  const meta = partial && losses ? t('home.today.soFar', { losses }) : losses;
   if (error) return <ErrorNotice error={error} />;
   return (
     <Card role="group" aria-label={title}>
@@ -24,7 +28,7 @@ export function TodayCard(): ReactElement {
           <Column gap="xxs">
             <AppText variant="heading">{title}</AppText>
             <AppText variant="meta" tone="secondary">
-              {total ? t('common.losses', { count: total.count }) : t('common.loading')}
+              {meta ?? t('common.loading')}
             </AppText>
           </Column>
           {total && <AppText variant="figure">{format.money(total.value)}</AppText>}

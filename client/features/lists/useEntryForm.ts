@@ -11,7 +11,7 @@ import { useWorkspace } from '@/store/workspace';
 import type { ListContent } from './listContent';
 import { entryIn, useListEdit } from './useListEdit';
 
-export interface EntryForm {
+interface EntryForm {
   form: UseFormReturn<EntryFields>;
   /** The version that the form started from. Undefined for a new entry. */
   base: Entry | undefined;

@@ -5,7 +5,7 @@ import { errorText } from '@/components/errorText';
 import { showToast } from '@/components/toast';
 import { useListEdit } from './useListEdit';
 
-export interface Reversals {
+interface Reversals {
   restore: (entry: Entry) => void;
   unmerge: (ids: string[]) => void;
 }

@@ -52,7 +52,7 @@ function DetailBody({ loss, photos, problems }: Detail): ReactElement {
     <Column gap="lg" tabIndex={0}>
       {loss.deleted && <Notice tone="warning" icon="trash-2" text={t('losses.detail.isDeleted')} />}
       {problems.map((problem) => (
-        <ProblemCard key={problem.id} problem={problem} />
+        <ProblemCard key={problem.id} problem={problem} onItsPage />
       ))}
       <Grid>
         <Column gap="md">

@@ -1,35 +1,15 @@
 import { Refusal } from '@retail-loss/domain/errors';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { errorText } from '@/components/errorText';
 import { Loading } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import type { Db } from '@/db/localDb';
 import { ExpiredPrompt } from '@/features/billing/ExpiredPrompt';
 import { useIsExpired } from '@/features/billing/useIsExpired';
 import { SyncChip } from '@/features/sync/SyncChip';
-import { useWorkspace } from '@/store/workspace';
-
-interface Opened<Form> {
-  form?: Form;
-  error?: unknown;
-}
-
-/** Reads what a form starts from, once: later changes to the database don't reach into it. */
-export function useOpened<Form>(open: (db: Db) => Promise<Form>): Opened<Form> {
-  const { db } = useWorkspace();
-  const [opened, setOpened] = useState<Opened<Form>>({});
-  const read = useEffectEvent(() => db.read(open));
-  useEffect(() => {
-    read().then(
-      (form) => setOpened({ form }),
-      (error: unknown) => setOpened({ error }),
-    );
-  }, []);
-  return opened;
-}
+import type { Opened } from './useOpened';
 
 interface RecordFrameProps<Form> {
   title: string;

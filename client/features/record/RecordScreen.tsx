@@ -8,7 +8,8 @@ import { useActor, useCompany, useWorkspace } from '@/store/workspace';
 import { createLossForm, holdsWork } from './form/lossForm';
 import { LossFormBody } from './form/LossFormBody';
 import { readOpening, type Origin } from './form/opening';
-import { RecordFrame, useOpened } from './RecordFrame';
+import { RecordFrame } from './RecordFrame';
+import { useOpened } from './useOpened';
 
 function LossFormScreen({ origin }: { origin: Origin }): ReactElement {
   const { t } = useTranslation();

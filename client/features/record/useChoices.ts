@@ -6,6 +6,7 @@ import {
 } from '@retail-loss/domain/entryChoices';
 import type { Entry } from '@retail-loss/domain/schemas/entry';
 import { useMemo } from 'react';
+import type { Loadable } from '@/components/Loaded';
 import { lastChoice, type LastChoice } from '@/db/hints';
 import { useEntries } from '@/features/lists/useEntries';
 import { useLocalQuery } from '@/store/localQuery';
@@ -15,6 +16,9 @@ export interface ChosenIds {
   reasonId: string | null;
   sectorId: string | null;
 }
+
+/** An id that names no entry, and so keeps the last-used one from filling in. */
+export const UNCHOSEN = '';
 
 export interface Choice {
   list: EntryList;
@@ -28,21 +32,24 @@ export interface Choices {
 }
 
 /**
- * The reason and sector that a form stands at, or null while the lists load. A loss that is being
- * edited keeps its `saved` entries, even when they are archived.
+ * The reason and sector that a form stands at. A loss that is being edited keeps its `saved`
+ * entries, even when they are archived.
  */
 export function useChoices(
   { reasonId, sectorId }: ChosenIds,
   categoryId?: string,
   saved?: LastChoice | null,
-): Choices | null {
-  const reasons = useEntries('reasons').data;
-  const sectors = useEntries('sectors').data;
-  const categories = useEntries('categories').data;
-  const last = useLocalQuery(['lastChoice'], ['hints'], lastChoice).data;
+): Loadable<Choices> {
+  const queries = [
+    useEntries('reasons'),
+    useEntries('sectors'),
+    useEntries('categories'),
+    useLocalQuery(['lastChoice'], ['hints'], lastChoice),
+  ] as const;
+  const [{ data: reasons }, { data: sectors }, { data: categories }, { data: last }] = queries;
 
-  return useMemo(() => {
-    if (!reasons || !sectors || !categories || last === undefined) return null;
+  const data = useMemo(() => {
+    if (!reasons || !sectors || !categories || last === undefined) return undefined;
     const category = categoryId ? categories.survivor(categoryId) : undefined;
     const sector =
       sectorId === saved?.sectorId
@@ -58,4 +65,9 @@ export function useChoices(
       sectors: { list: sectors, offered: sectors.active, chosen: sector },
     };
   }, [reasons, sectors, categories, last, reasonId, sectorId, categoryId, saved]);
+  return {
+    data,
+    error: queries.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
+  };
 }

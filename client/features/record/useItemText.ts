@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/useFormat';
 import { useEntries } from '@/features/lists/useEntries';
 
-export interface ItemText {
+interface ItemText {
   /** "R$ 6.90/kg" */
   cost: string;
   /** "Produce · R$ 6.90/kg" */

@@ -10,22 +10,27 @@ import { confirm } from '@/components/confirm';
 import { Column, Row } from '@/components/Layout';
 import { StatusPill } from '@/components/Marks';
 import { ErrorNotice } from '@/components/Notice';
+import { goBack } from '@/components/Screen';
 import { useFormat } from '@/components/useFormat';
 import { discardProblems, retryProblems, type SyncProblem } from '@/db/outbox';
 import { useWorkspace } from '@/store/workspace';
-import { remedyFor } from './remedies';
+import { isRemoval, needsEdit, remedyFor } from './remedies';
+
+interface ProblemCardProps {
+  problem: SyncProblem;
+  /** On the loss's own page, which says which loss it is, and closes if the loss is discarded. */
+  onItsPage?: boolean;
+}
 
 /** One refused loss or failed photo: what it is, why, and what to do about it. */
-export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement {
+export function ProblemCard({ problem, onItsPage }: ProblemCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { db } = useWorkspace();
   const { id, kind, code, loss } = problem;
   const remedy = remedyFor(problem);
   const itemName = problem.itemName ?? t('sync.problems.unknownItem');
-  // Giving up a removal keeps the loss or photo, which "Discard" would not say.
-  const isRemoval = kind === 'deletion' || kind === 'photoRemoval';
-  const giveUp = t(isRemoval ? 'sync.problems.keep' : 'common.discard');
+  const giveUp = t(isRemoval(problem) ? 'sync.problems.keep' : 'common.discard');
   const settle = useMutation({ mutationFn: (act: typeof retryProblems) => act(db, [id]) });
 
   async function discard(): Promise<void> {
@@ -36,7 +41,9 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
       confirmLabel: giveUp,
       destructive: isOnlyCopy,
     });
-    if (confirmed) settle.mutate(discardProblems);
+    if (!confirmed) return;
+    await settle.mutateAsync(discardProblems);
+    if (onItsPage && kind === 'newLoss') goBack();
   }
 
   const fix = { label: t('sync.problems.fix'), onPress: () => router.push(`/losses/edit/${id}`) };
@@ -44,18 +51,21 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
   return (
     <Card role="group" aria-label={itemName}>
       <Column gap="md">
-        <Row style={styles.top}>
-          <Column grow gap="xxs">
-            <AppText variant="heading" numberOfLines={2}>
-              {itemName}
-            </AppText>
-            <AppText variant="meta" tone="secondary">
-              {format.quantity(loss.quantity, loss.unit)} ·{' '}
-              {format.date(loss.occurredAt, 'dateTime')}
-            </AppText>
-          </Column>
-          <AppText variant="amount">{format.money(loss.value)}</AppText>
-        </Row>
+        {/* A refused edit's amounts are not those that the page shows. */}
+        {(!onItsPage || kind === 'edit') && (
+          <Row style={styles.top}>
+            <Column grow gap="xxs">
+              <AppText variant="heading" numberOfLines={2}>
+                {itemName}
+              </AppText>
+              <AppText variant="meta" tone="secondary">
+                {format.quantity(loss.quantity, loss.unit)} ·{' '}
+                {format.date(loss.occurredAt, 'dateTime')}
+              </AppText>
+            </Column>
+            <AppText variant="amount">{format.money(loss.value)}</AppText>
+          </Row>
+        )}
         <Column gap="xs">
           <Row>
             <StatusPill
@@ -73,16 +83,16 @@ export function ProblemCard({ problem }: { problem: SyncProblem }): ReactElement
         <Row wrap>
           {remedy !== 'retake' && (
             <Button
-              variant="secondary"
+              variant={needsEdit(remedy) ? 'primary' : 'secondary'}
               style={styles.action}
-              {...(remedy === 'fix' ? fix : retry)}
+              {...(needsEdit(remedy) ? fix : retry)}
             />
           )}
           <Button
-            variant={isRemoval ? 'secondary' : 'danger'}
+            variant={isRemoval(problem) ? 'secondary' : 'danger'}
             label={giveUp}
             style={styles.action}
-            onPress={() => void discard()}
+            onPress={() => void Promise.allSettled([discard()])}
           />
         </Row>
       </Column>

@@ -8,21 +8,23 @@ import { confirm } from '@/components/confirm';
 import { Column } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { Section } from '@/components/Section';
-import { useFormat } from '@/components/useFormat';
 import { discardStranded } from '@/db/recovery';
+import { useLossNames } from '@/features/losses/useLossNames';
+import { useLanguage } from '@/locales/useLanguage';
 import { shareFile } from '@/platform/share';
 import { useSyncStatus } from '@/store/sync';
-import { useWorkspace } from '@/store/workspace';
+import { useCompany, useWorkspace } from '@/store/workspace';
 import { strandedCsv } from './strandedCsv';
 
 export function StrandedSection(): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wording = { t, language: useLanguage(), namesOf: useLossNames() };
+  const { timeZone } = useCompany();
   const { db } = useWorkspace();
   const count = useSyncStatus(({ stranded }) => stranded);
   const exporting = useMutation({
     mutationFn: async () => {
-      const csv = await db.read((reader) => strandedCsv(reader, t, format));
+      const csv = await db.read((reader) => strandedCsv(reader, timeZone, wording));
       await shareFile(`${t('sync.stranded.fileName')}.csv`, csv);
     },
   });

@@ -6,19 +6,17 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconWell } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
-import { ErrorNotice, Notice } from '@/components/Notice';
-import { LinkRow, RowGroup, ValueRow } from '@/components/Rows';
+import { ErrorNotice } from '@/components/Notice';
+import { RowGroup, ValueRow } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { useFormat } from '@/components/useFormat';
 import { space } from '@/constants/scales';
-import { appShell } from '@/platform/appShell';
 import { useSyncStatus } from '@/store/sync';
 import { useWorkspace } from '@/store/workspace';
 import { FirstSyncCard } from './FirstSyncCard';
+import { KeepOnDevice } from './KeepOnDevice';
 import { ProblemList } from './ProblemList';
 import { StrandedSection } from './StrandedSection';
-import { useAppShell } from './useAppShell';
 import { useSyncHeadline } from './useSyncHeadline';
 
 function Overview(): ReactElement {
@@ -26,7 +24,8 @@ function Overview(): ReactElement {
   const format = useFormat();
   const { clock } = useWorkspace();
   const { situation, label, icon, tone } = useSyncHeadline();
-  const { online, pending, lastSyncedAt, failure, nextTryAt } = useSyncStatus();
+  const { online, pending, lastSyncedAt, failure, nextTryAt, stranded } = useSyncStatus();
+  const explained = situation === 'synced' && stranded > 0 ? 'stranded' : situation;
   return (
     <Column gap="lg">
       <RowGroup>
@@ -35,7 +34,7 @@ function Overview(): ReactElement {
           <Column grow gap="xxs">
             <AppText variant="figure">{label}</AppText>
             <AppText variant="small" tone="secondary">
-              {t(`sync.explained.${situation}`)}
+              {t(`sync.explained.${explained}`)}
             </AppText>
           </Column>
         </Row>
@@ -56,27 +55,6 @@ function Overview(): ReactElement {
       </RowGroup>
       {!(failure instanceof Unreachable) && <ErrorNotice error={failure} />}
     </Column>
-  );
-}
-
-function KeepOnDevice(): ReactElement | null {
-  const { t } = useTranslation();
-  const { installable, evictable } = useAppShell();
-  if (!installable && !evictable) return null;
-  return (
-    <Section title={t('sync.device.title')}>
-      {evictable && <Notice text={t('sync.device.evictable')} />}
-      {installable && (
-        <RowGroup>
-          <LinkRow
-            icon="smartphone"
-            title={t('sync.device.install')}
-            description={t('sync.device.installHint')}
-            onPress={() => void appShell.install()}
-          />
-        </RowGroup>
-      )}
-    </Section>
   );
 }
 

@@ -1,15 +1,15 @@
 import type { ErrorCode } from '@retail-loss/domain/errors';
 import type { SyncProblem } from '@/db/outbox';
 
-export type Remedy = 'fix' | 'pay' | 'ask' | 'retake' | 'retry';
+type Remedy = 'fix' | 'replace' | 'pay' | 'ask' | 'keep' | 'retake' | 'retry';
 
 const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
   invalid_input: 'fix',
   occurred_in_future: 'fix',
-  unknown_item: 'fix',
+  unknown_item: 'replace',
   unknown_category: 'fix',
-  unknown_reason: 'fix',
-  unknown_sector: 'fix',
+  unknown_reason: 'replace',
+  unknown_sector: 'replace',
   subscription_expired: 'pay',
   not_own_loss: 'ask',
   edit_window_closed: 'ask',
@@ -20,8 +20,18 @@ const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
   photo_unreadable: 'retake',
 };
 
-export function remedyFor({ kind, code }: SyncProblem): Remedy {
-  const remedy = REMEDIES[code] ?? 'retry';
-  const editable = kind === 'newLoss' || kind === 'edit';
-  return remedy === 'fix' && !editable ? 'retry' : remedy;
+export function needsEdit(remedy: Remedy): boolean {
+  return remedy === 'fix' || remedy === 'replace';
+}
+
+/** Giving up a removal keeps the loss or photo. */
+export function isRemoval({ kind }: SyncProblem): boolean {
+  return kind === 'deletion' || kind === 'photoRemoval';
+}
+
+export function remedyFor(problem: SyncProblem): Remedy {
+  const remedy = REMEDIES[problem.code] ?? 'retry';
+  if (remedy === 'ask' && isRemoval(problem)) return 'keep';
+  const editable = problem.kind === 'newLoss' || problem.kind === 'edit';
+  return needsEdit(remedy) && !editable ? 'retry' : remedy;
 }

@@ -15,19 +15,20 @@ const LOOKS = {
 
 type Situation = keyof typeof LOOKS;
 
-export interface SyncHeadline {
+interface SyncHeadline {
   situation: Situation;
   label: string;
   icon: IconName;
   tone: Tone;
 }
 
-function situationOf({ attention, pending, online, failure, firstSync }: SyncStatus): Situation {
+function situationOf(status: SyncStatus): Situation {
+  const { attention, pending, online, failure, firstSync, lastSyncedAt } = status;
   if (attention > 0) return 'attention';
   if (pending > 0) return 'pending';
   if (!online) return 'offline';
   if (failure) return 'failing';
-  return firstSync ? 'loading' : 'synced';
+  return firstSync || lastSyncedAt === null ? 'loading' : 'synced';
 }
 
 /** The one thing most worth knowing about sync. */

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Retail Loss',
   add: 'Add',
-  all: 'All',
   archive: 'Archive',
   archived: 'Archived',
   back: 'Back',

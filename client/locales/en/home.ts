@@ -1,6 +1,6 @@
 export const home = {
   recordHint: 'Works with or without a connection',
-  today: { company: 'Lost today', own: 'Yours today' },
+  today: { soFar: '{{losses}} so far', company: 'Lost today', own: 'Yours today' },
   recent: 'Recent losses',
   seeAll: 'See all',
   shortcuts: {

@@ -9,7 +9,7 @@ export const record = {
     add: 'Add what you sell, and record its losses here.',
     draft: 'Ask a manager to add items. Until then, type a name above to keep a draft.',
     offline: 'Adding an item needs a connection. Until then, type a name above to keep a draft.',
-    arriving: 'The catalogue arrives with the first sync.',
+    arriving: 'Items show here as they reach this device.',
   },
   noMatch: {
     title: 'No item matches “{{text}}”',

@@ -14,6 +14,7 @@ export const sync = {
   },
   explained: {
     synced: 'Everything on this device is on the server.',
+    stranded: 'Everything that you recorded is on the server.',
     loading: 'This device is getting the company’s data.',
     offline: 'You can keep recording. Losses are sent when the connection returns.',
     failing: 'The last sync failed. The app keeps trying.',
@@ -48,6 +49,8 @@ export const sync = {
     },
     remedies: {
       fix: 'Fix it, and it is sent again.',
+      replace: 'The server no longer has it. Choose another, and the loss is sent again.',
+      keep: 'Keep it here, and ask a manager to delete it.',
       pay: 'It is sent again by itself once the subscription is paid.',
       ask: 'Ask a manager to make this change, then drop yours here.',
       retake: 'Discard it and take the photo again.',

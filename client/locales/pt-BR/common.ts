@@ -3,7 +3,6 @@ import type { Messages } from '../en';
 export const common: Messages['common'] = {
   appName: 'Retail Loss',
   add: 'Adicionar',
-  all: 'Todos',
   archive: 'Arquivar',
   archived: 'Arquivados',
   back: 'Voltar',

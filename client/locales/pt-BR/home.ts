@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const home: Messages['home'] = {
   recordHint: 'Funciona com ou sem conexão',
-  today: { company: 'Perdas de hoje', own: 'As suas de hoje' },
+  today: { soFar: '{{losses}} até aqui', company: 'Perdas de hoje', own: 'As suas de hoje' },
   recent: 'Perdas recentes',
   seeAll: 'Ver todas',
   shortcuts: {

@@ -12,7 +12,7 @@ export const record: Messages['record'] = {
     draft:
       'Peça a um gerente para cadastrar os itens. Até lá, digite um nome para guardar um rascunho.',
     offline: 'Cadastrar um item exige conexão. Até lá, digite um nome para guardar um rascunho.',
-    arriving: 'O catálogo chega com a primeira sincronização.',
+    arriving: 'Os itens aparecem aqui conforme chegam a este aparelho.',
   },
   noMatch: {
     title: 'Nenhum item para “{{text}}”',

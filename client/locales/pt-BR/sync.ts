@@ -16,6 +16,7 @@ export const sync: Messages['sync'] = {
   },
   explained: {
     synced: 'Tudo o que há neste aparelho já está no servidor.',
+    stranded: 'Tudo o que você registrou já está no servidor.',
     loading: 'Este aparelho está baixando os dados da empresa.',
     offline: 'Pode continuar registrando. As perdas são enviadas quando a conexão voltar.',
     failing: 'A última sincronização falhou. O app continua tentando.',
@@ -50,6 +51,8 @@ export const sync: Messages['sync'] = {
     },
     remedies: {
       fix: 'Corrija para enviar de novo.',
+      replace: 'O servidor não tem mais esse cadastro. Escolha outro para enviar de novo.',
+      keep: 'Toque em Manter e peça a um gerente que faça a exclusão.',
       pay: 'O reenvio é automático quando a assinatura for paga.',
       ask: 'Peça a um gerente que faça a alteração. Depois, desista da sua aqui.',
       retake: 'Descarte e tire a foto de novo.',

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
-import { Loading } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
 import { ErrorNotice } from '@/components/Notice';
 import { closingItems } from '@/db/hints';
 import { useLanguage } from '@/locales/useLanguage';
@@ -19,9 +19,10 @@ import { ChoiceRows } from '../parts/ChoiceRows';
 import { Keypad } from '../parts/Keypad';
 import { Pane } from '../parts/Pane';
 import { WhenChip } from '../parts/WhenSheet';
-import { RecordFrame, useOpened } from '../RecordFrame';
+import { RecordFrame } from '../RecordFrame';
 import { useChoices, type Choice, type Choices } from '../useChoices';
 import { useKeptDraft } from '../useKeptDraft';
+import { useOpened } from '../useOpened';
 import { useScans } from '../useScans';
 import { ClosingFooter } from './ClosingFooter';
 import {
@@ -133,8 +134,10 @@ function ClosingBody({ form }: { form: ClosingStore }): ReactElement {
   useKeptDraft(form, holdsQuantities);
   const reasonId = useStore(form, ({ content }) => content.reasonId);
   const sectorId = useStore(form, ({ content }) => content.sectorId);
-  const choices = useChoices({ reasonId, sectorId });
-  return choices ? <ClosingList form={form} choices={choices} /> : <Loading />;
+  const query = useChoices({ reasonId, sectorId });
+  return (
+    <Loaded query={query}>{(choices) => <ClosingList form={form} choices={choices} />}</Loaded>
+  );
 }
 
 export function ClosingScreen(): ReactElement {

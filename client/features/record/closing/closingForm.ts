@@ -9,11 +9,11 @@ import { NO_SEARCH, type Search } from '../finder/search';
 import type { ChosenIds } from '../useChoices';
 import { UNTRIED, type FormState } from '../useKeptDraft';
 
-export interface ClosingLine extends TypedAmounts {
+interface ClosingLine extends TypedAmounts {
   item: Item;
 }
 
-export interface ClosingContent extends ChosenIds {
+interface ClosingContent extends ChosenIds {
   occurredAt: string | null;
   /** By item id: what was typed or added. It stays when the reason or sector changes. */
   lines: Record<string, ClosingLine>;
@@ -24,7 +24,7 @@ export interface Cursor {
   field: keyof TypedAmounts;
 }
 
-export interface ClosingForm extends FormState<ClosingContent> {
+interface ClosingForm extends FormState<ClosingContent> {
   search: Search;
   /** Where the keypad types. Null is the first row, before any was touched. */
   cursor: Cursor | null;

@@ -26,7 +26,8 @@ export function NotListed({ search, matched, onDraft }: NotListedProps): ReactEl
   const arriving = useSyncStatus(({ firstSync }) => firstSync?.stage === 'catalogue');
   const addItem = useContext(AddItemContext);
   const text = search.text.trim();
-  const canAdd = manages && online;
+  // An item that is only still on its way would be added twice.
+  const canAdd = manages && online && !arriving;
 
   const explanation = (): string => {
     if (arriving) return t('record.noItems.arriving');
@@ -65,7 +66,11 @@ export function NotListed({ search, matched, onDraft }: NotListedProps): ReactEl
   ) : (
     <EmptyState
       icon={text ? 'search' : 'package'}
-      title={text ? t('record.noMatch.title', { text }) : t('record.noItems.title')}
+      title={
+        text
+          ? t('record.noMatch.title', { text })
+          : t(arriving ? 'sync.firstSync.catalogue' : 'record.noItems.title')
+      }
       text={explanation()}
     >
       {ways}

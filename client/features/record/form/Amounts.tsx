@@ -7,12 +7,15 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
 import { space, typography } from '@/constants/scales';
 import { useLanguage } from '@/locales/useLanguage';
 import { useCompany } from '@/store/workspace';
 import { AmountInput } from '../parts/AmountInput';
 import { useAmountNotes } from '../parts/useAmountNotes';
 import { change, typeAmount, type LossStore } from './lossForm';
+
+const FIELDS = ['quantity', 'value'] as const;
 
 /** The quantity and the value: the only part of the form that a key draws again. */
 export function Amounts({
@@ -31,49 +34,63 @@ export function Amounts({
 
   return (
     <View style={styles.amounts}>
-      {(['quantity', 'value'] as const).map((field) => {
-        const label = t(`common.fields.${field}`);
-        const measure = field === 'value' ? symbol : item?.unit;
-        const { text, error, understood } = notes[field];
-        return (
-          <View key={field} style={styles[field]}>
-            <AmountInput
-              label={label}
-              caption={measure ? `${label} (${measure})` : label}
-              text={text}
-              active={active === field}
-              replacing={replacing}
-              invalid={!!error}
-              onChangeText={(typed) => typeAmount(form, field, typed)}
-              onFocus={() => active !== field && form.setState({ active: field, replacing: true })}
-              onSubmit={onSubmit}
-            >
-              {field === 'value' && resettable && (
-                <IconButton
-                  icon="rotate-ccw"
-                  tone="accent"
-                  label={t('record.resetValue')}
-                  onPress={() => change(form, { value: null }, { active: 'quantity' })}
-                />
-              )}
-            </AmountInput>
-            <View style={styles.note}>
+      <Row style={styles.boxes}>
+        {FIELDS.map((field) => {
+          const label = t(`common.fields.${field}`);
+          const measure = field === 'value' ? symbol : item?.unit;
+          return (
+            <View key={field} style={styles[field]}>
+              <AmountInput
+                label={label}
+                caption={measure ? `${label} (${measure})` : label}
+                text={notes[field].text}
+                active={active === field}
+                replacing={replacing}
+                invalid={!!notes[field].error}
+                onChangeText={(typed) => typeAmount(form, field, typed)}
+                onFocus={() =>
+                  active !== field && form.setState({ active: field, replacing: true })
+                }
+                onSubmit={onSubmit}
+              >
+                {field === 'value' && resettable && (
+                  <IconButton
+                    icon="rotate-ccw"
+                    tone="accent"
+                    label={t('record.resetValue')}
+                    onPress={() => change(form, { value: null }, { active: 'quantity' })}
+                  />
+                )}
+              </AmountInput>
+            </View>
+          );
+        })}
+      </Row>
+      <View style={styles.notes}>
+        {FIELDS.map((field) => {
+          const { error, understood } = notes[field];
+          return (
+            <View key={field} style={[styles.note, field === 'value' && styles.valueNote]}>
               <FieldError error={error} />
               {understood ? (
                 <AppText variant="meta" tone="secondary">{`= ${understood}`}</AppText>
               ) : null}
             </View>
-          </View>
-        );
-      })}
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  amounts: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
+  amounts: { marginTop: space.xs, marginBottom: -space.xs },
+  boxes: { alignItems: 'flex-start' },
   quantity: { flex: 4 },
   value: { flex: 5 },
-  // The line is always there, so that the keypad doesn't move when it is filled.
-  note: { minHeight: typography.meta.lineHeight, paddingHorizontal: space.xxs },
+  // One line is always there, so that the keypad doesn't move when it is filled. A note may run
+  // past its own box, since the whole width takes fewer lines.
+  notes: { flexDirection: 'row', flexWrap: 'wrap', minHeight: typography.meta.lineHeight },
+  note: { maxWidth: '100%', paddingHorizontal: space.xxs },
+  valueNote: { marginLeft: 'auto', minWidth: '54%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Layout';
+import { Column, Row, useIsShort } from '@/components/Layout';
 import { ColorDot } from '@/components/Marks';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { space } from '@/constants/scales';
@@ -25,12 +25,15 @@ export function ChosenItem({ form, onScan }: ChosenItemProps): ReactElement {
   const isNew = useStore(form, ({ kind }) => kind === 'form');
   const laboured = useStore(form, ({ content, photos }) => !!content.note || photos.length > 0);
   const startOver = useDiscardGuard(laboured, () => clear(form));
+  // Errors need the room of a long name's second line.
+  const checked = useStore(form, (state) => state.checked);
+  const nameLines = useIsShort() && checked ? 1 : 2;
   const textOf = useItemText();
   const text = item && textOf(item);
   return (
     <Row gap="xs" style={styles.row}>
       <Column grow>
-        <AppText variant="figure" role="heading" aria-level={2} numberOfLines={2}>
+        <AppText variant="figure" role="heading" aria-level={2} numberOfLines={nameLines}>
           {item?.name ?? unknown?.text}
         </AppText>
         <Row>

@@ -2,11 +2,12 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '@/constants/scales';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/Notice';
 import { useLanguage } from '@/locales/useLanguage';
 import { ChoiceRows } from '../parts/ChoiceRows';
 import { Keypad } from '../parts/Keypad';
-import { Pane, SaveButton } from '../parts/Pane';
+import { Pane } from '../parts/Pane';
 import type { Choices, ChosenIds } from '../useChoices';
 import { Amounts } from './Amounts';
 import { ChosenItem } from './ChosenItem';
@@ -30,10 +31,15 @@ export function EntryPane({ form, choices, onScan }: EntryPaneProps): ReactEleme
   const { asDraft, submit, question } = useSubmit(form, choices, hasItem);
   const onKey = useCallback((key: string) => pressKey(form, key, language), [form, language]);
   const onChoice = useCallback((ids: Partial<ChosenIds>) => change(form, ids), [form]);
-  const label = t(asDraft ? 'record.draft.keep' : 'common.save');
+  const footer = (
+    <>
+      <ErrorNotice error={failure} />
+      <Button label={t(asDraft ? 'record.draft.keep' : 'common.save')} onPress={submit} />
+    </>
+  );
 
   return (
-    <Pane footer={<SaveButton label={label} failure={failure} onPress={submit} />}>
+    <Pane footer={footer}>
       <ChosenItem form={form} onScan={onScan} />
       <ChoiceRows choices={choices} checked={checked && !asDraft} onChange={onChoice} />
       <Amounts form={form} onSubmit={submit} />
@@ -47,5 +53,5 @@ export function EntryPane({ form, choices, onScan }: EntryPaneProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  keypad: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: space.xs },
+  keypad: { flexGrow: 1, justifyContent: 'flex-end' },
 });

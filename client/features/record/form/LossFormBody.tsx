@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Loading } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
 import { useChoices } from '../useChoices';
 import { useKeptDraft } from '../useKeptDraft';
 import { EntryPane } from './EntryPane';
@@ -19,9 +19,13 @@ function Entry({ form, onScan }: PaneProps): ReactElement | null {
   const reasonId = useStore(form, ({ content }) => content.reasonId);
   const sectorId = useStore(form, ({ content }) => content.sectorId);
   const categoryId = useStore(form, ({ content }) => content.item?.categoryId);
-  const choices = useChoices({ reasonId, sectorId }, categoryId, form.getState().editing?.loss);
+  const query = useChoices({ reasonId, sectorId }, categoryId, form.getState().editing?.loss);
   if (picking) return null;
-  return choices ? <EntryPane form={form} choices={choices} onScan={onScan} /> : <Loading />;
+  return (
+    <Loaded query={query}>
+      {(choices) => <EntryPane form={form} choices={choices} onScan={onScan} />}
+    </Loaded>
+  );
 }
 
 export function LossFormBody({ form }: { form: LossStore }): ReactElement {

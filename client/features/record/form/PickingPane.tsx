@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice, Notice } from '@/components/Notice';
 import { ItemFinder } from '../finder/ItemFinder';
 import { Pane } from '../parts/Pane';
 import { change, chooseItem, type LossStore } from './lossForm';
@@ -22,6 +22,7 @@ export function PickingPane({ form, onScan }: PickingPaneProps): ReactElement {
   const picking = useStore(form, (state) => state.picking);
   const search = useStore(form, (state) => state.search);
   const kind = useStore(form, (state) => state.kind);
+  const failure = useStore(form, (state) => (kind === 'edit' ? state.failure : null));
   const unknown = useStore(form, ({ content }) => kind === 'waiting' && content.unknown?.text);
   const onPick = useCallback((item: Item) => chooseItem(form, item), [form]);
   const onDraft = (): void => {
@@ -36,8 +37,13 @@ export function PickingPane({ form, onScan }: PickingPaneProps): ReactElement {
     if (kind === 'form') return <TodayTotal />;
     if (unknown) return <Notice text={t('record.draft.choose', { name: unknown })} />;
     const back = (): void => form.setState({ picking: false });
-    return <Button variant="plain" label={t('common.cancel')} onPress={back} />;
-  }, [form, kind, unknown, t]);
+    return (
+      <>
+        <ErrorNotice error={failure} />
+        <Button variant="plain" label={t('common.cancel')} onPress={back} />
+      </>
+    );
+  }, [form, kind, unknown, failure, t]);
 
   return (
     <Pane hidden={!picking} footer={footer}>

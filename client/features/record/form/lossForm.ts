@@ -1,3 +1,4 @@
+import { Refusal, type ErrorCode } from '@retail-loss/domain/errors';
 import type { Language } from '@retail-loss/domain/languages';
 import { afterKey, shownAmounts, type TypedAmounts } from '@retail-loss/domain/lossEntry';
 import type { Item } from '@retail-loss/domain/schemas/item';
@@ -5,7 +6,7 @@ import type { Loss } from '@retail-loss/domain/schemas/loss';
 import { createStore, type StoreApi } from 'zustand';
 import type { Draft } from '@/db/drafts';
 import { NO_SEARCH, type Search } from '../finder/search';
-import type { ChosenIds } from '../useChoices';
+import { UNCHOSEN, type ChosenIds } from '../useChoices';
 import { UNTRIED, type FormState } from '../useKeptDraft';
 
 export interface LossContent extends TypedAmounts, ChosenIds {
@@ -31,7 +32,10 @@ export interface LossForm extends FormState<LossContent> {
 }
 
 export type LossStore = StoreApi<LossForm>;
-export type Opening = Draft<LossContent> & Partial<Pick<LossForm, 'editing'>>;
+export interface Opening extends Draft<LossContent>, Partial<Pick<LossForm, 'editing'>> {
+  /** Why the server refused the version that is being edited. */
+  refusal?: ErrorCode;
+}
 
 export const BLANK: LossContent = {
   item: null,
@@ -45,12 +49,16 @@ export const BLANK: LossContent = {
   photoIds: [],
 };
 
-export function openedAs(opening: Opening): LossForm {
-  const { item, unknown } = opening.content;
-  const picking = !item && (opening.kind === 'waiting' || !unknown);
-  const search = (picking && unknown) || NO_SEARCH;
+function openedAs({ refusal, ...opening }: Opening): LossForm {
+  const { item, unknown, reasonId, sectorId } = opening.content;
+  const gone = refusal === 'unknown_item' && item?.archived && { ...NO_SEARCH, text: item.name };
+  const picking = !!gone || (!item && (opening.kind === 'waiting' || !unknown));
+  const search = gone || (picking && unknown) || NO_SEARCH;
   const keypad = { active: 'quantity', replacing: true } as const;
-  return { editing: null, ...opening, ...UNTRIED, ...keypad, picking, search };
+  // A choice that has to be made anew says so itself, which leaves the keypad its room.
+  const told = reasonId === UNCHOSEN || sectorId === UNCHOSEN;
+  const refused = refusal && { checked: true, failure: told ? null : new Refusal(refusal) };
+  return { editing: null, ...opening, ...UNTRIED, ...refused, ...keypad, picking, search };
 }
 
 export function createLossForm(opening: Opening): LossStore {
@@ -88,7 +96,7 @@ export function chooseItem(form: LossStore, chosen: Item, fields?: Partial<LossC
   const recorded = form.getState().editing?.content.item;
   const item = recorded?.id === chosen.id ? recorded : chosen;
   const view = { picking: false, search: NO_SEARCH, active: 'quantity', replacing: true } as const;
-  change(form, { item, unknown: null, ...fields }, view);
+  change(form, { item, unknown: null, ...fields }, { ...view, failure: null });
 }
 
 export function typeAmount(form: LossStore, field: keyof TypedAmounts, text: string): void {

@@ -11,6 +11,7 @@ import { searchItems } from '@/db/itemSearch';
 import type { Db } from '@/db/localDb';
 import { getLoss } from '@/db/losses';
 import { resolveScan } from '@/features/scanning/resolveScan';
+import { UNCHOSEN } from '../useChoices';
 import { BLANK, type LossContent, type Opening } from './lossForm';
 
 /** What the route asks the form to start from. */
@@ -21,7 +22,7 @@ export interface Origin {
   edit?: string;
 }
 
-export interface Surroundings {
+interface Surroundings {
   actor: Actor;
   now: number;
   language: Language;
@@ -58,7 +59,11 @@ async function openEdit(db: Db, id: string, around: Surroundings): Promise<Openi
   if (refusal && !neverAccepted) throw new Refusal(refusal);
 
   const loss = found.refused?.version ?? found;
-  const { unit, unitCost, categoryId, reasonId, sectorId, occurredAt } = loss;
+  const { unit, unitCost, categoryId, occurredAt } = loss;
+  const code = found.refused?.code;
+  // An entry that the server lacks has to be chosen anew.
+  const reasonId = code === 'unknown_reason' ? UNCHOSEN : loss.reasonId;
+  const sectorId = code === 'unknown_sector' ? UNCHOSEN : loss.sectorId;
   const item = await getItem(db, loss.itemId);
   const content: LossContent = {
     ...BLANK,
@@ -68,7 +73,8 @@ async function openEdit(db: Db, id: string, around: Surroundings): Promise<Openi
     photoIds: found.photos.map((photo) => photo.id),
   };
   const kept = await findDraft<LossContent>(db, { id });
-  return { id, kind: 'edit', content, photos: [], ...kept, editing: { loss, content } };
+  const editing = { loss, content };
+  return { id, kind: 'edit', content, photos: [], ...kept, editing, refusal: code };
 }
 
 async function prefilled(db: Db, origin: Origin, language: Language): Promise<LossContent> {

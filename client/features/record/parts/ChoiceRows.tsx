@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { FieldError } from '@/components/FieldFrame';
-import { Row } from '@/components/Layout';
+import { Row, useIsShort } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { size, space, typography } from '@/constants/scales';
 import { EntryPickerSheet } from '@/features/lists/EntryPickerSheet';
@@ -20,8 +20,6 @@ interface ChoiceRowsProps {
 }
 
 const FIELDS = { reasons: 'reason', sectors: 'sector' } as const;
-/** Under this window height the keypad needs the room that the captions would take. */
-const CAPTIONS_FROM = 720;
 const LETTER_WIDTH = typography.control.fontSize * 0.52;
 const CHIP_FRAME = (space.md + size.border) * 2 + space.xs;
 
@@ -51,7 +49,8 @@ function ChoiceRow({
 }: ChoiceRowsProps & { list: keyof Choices }): ReactElement {
   const { t } = useTranslation();
   const canAdd = useCan('editSetup');
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const short = useIsShort();
   const [picking, setPicking] = useState(false);
   const { offered, chosen } = choices[list];
   const label = t(`common.fields.${FIELDS[list]}`);
@@ -66,7 +65,7 @@ function ChoiceRow({
 
   return (
     <View>
-      {height >= CAPTIONS_FROM && (
+      {!short && (
         <AppText variant="caption" tone="secondary" style={styles.caption}>
           {label}
         </AppText>
@@ -94,7 +93,11 @@ function ChoiceRow({
           onPress={() => setPicking(true)}
         />
       </Row>
-      <FieldError error={checked && !chosen ? t(`record.${list}.missing`) : undefined} />
+      {checked && !chosen && (
+        <View style={short && styles.tucked}>
+          <FieldError error={t(`record.${list}.missing`)} />
+        </View>
+      )}
       {picking && (
         <EntryPickerSheet
           list={list}
@@ -120,5 +123,7 @@ export const ChoiceRows = memo(function ChoiceRows(props: ChoiceRowsProps): Reac
 
 const styles = StyleSheet.create({
   caption: { marginTop: space.xs },
+  // Into the blank edges of the chips' targets.
+  tucked: { marginVertical: -space.xs, pointerEvents: 'none' },
   shrinking: { flexShrink: 1 },
 });

@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/Notice';
 import { size, space } from '@/constants/scales';
 import { themedStyles } from '@/constants/theme';
 
@@ -27,25 +25,10 @@ export function Pane({ children, footer, hidden, ruled }: PaneProps): ReactEleme
   );
 }
 
-interface SaveButtonProps {
-  label: string;
-  failure: unknown;
-  onPress: () => void;
-}
-
-export function SaveButton({ label, failure, onPress }: SaveButtonProps): ReactElement {
-  return (
-    <>
-      <ErrorNotice error={failure} />
-      <Button label={label} onPress={onPress} />
-    </>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   pane: { flex: 1 },
   hidden: { display: 'none' },
-  body: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.md },
+  body: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
   ruled: { borderTopWidth: size.border, borderColor: colors.line },
 }));

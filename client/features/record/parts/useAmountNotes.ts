@@ -6,7 +6,7 @@ import { readQuantity, type Reading } from '@retail-loss/domain/typedNumbers';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/useFormat';
 
-export interface AmountNote {
+interface AmountNote {
   text: string;
   error: string | undefined;
   /** The number as it was understood, where the text could be read in two ways. */
