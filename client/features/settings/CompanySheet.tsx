@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newCompanySchema, type NewCompany } from '@retail-loss/domain/schemas/company';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/FormField';
 import { CompanyFields } from '@/features/auth/CompanyFields';
 import { refreshAccount } from '@/store/session';
 import { useSetupEdit } from '@/store/setupEdit';
 import { useCompany } from '@/store/workspace';
 import { FormSheet } from './FormSheet';
+import { TimeZoneField } from './TimeZoneField';
 
 export function CompanySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +17,7 @@ export function CompanySheet({ onClose }: { onClose: () => void }): ReactElement
     resolver: zodResolver(newCompanySchema),
     defaultValues: { name, businessType, currency, timeZone },
   });
+  const zone = useController({ control, name: 'timeZone' }).field;
   const saving = useSetupEdit(async (api, details: NewCompany) => {
     await api.patch(`/companies/${id}`, details);
     await refreshAccount();
@@ -32,15 +33,7 @@ export function CompanySheet({ onClose }: { onClose: () => void }): ReactElement
       onClose={onClose}
     >
       <CompanyFields control={control} currencyHint={t('settings.currencyWarning')} />
-      <FormField
-        control={control}
-        name="timeZone"
-        icon="globe"
-        label={t('auth.company.timeZone')}
-        hint={t('auth.company.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <TimeZoneField value={zone.value ?? timeZone} onChange={zone.onChange} />
     </FormSheet>
   );
 }

@@ -19,6 +19,7 @@ import { CompanySwitchSheet } from './CompanySwitchSheet';
 import { DeleteAccount } from './DeleteAccount';
 import { NameSheet } from './NameSheet';
 import { Preferences } from './Preferences';
+import { cityOf } from './timeZones';
 
 export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
@@ -71,7 +72,7 @@ export function SettingsScreen(): ReactElement | null {
             <LinkRow
               icon="briefcase"
               title={t('settings.companyDetails')}
-              description={`${company.currency} · ${company.timeZone}`}
+              description={`${company.currency} · ${cityOf(company.timeZone)}`}
               onPress={() => setSheet('company')}
             />
           )}

@@ -14,6 +14,12 @@ export const settings = {
   gettingStartedText: 'The four steps',
   companyDetails: 'Company details',
   currencyWarning: 'Amounts already recorded are not converted.',
+  timeZone: {
+    title: 'Time zone',
+    hint: 'Decides when the company’s days and months begin.',
+    search: 'City or country',
+    notListed: 'Not listed? Search for your country or its nearest large city.',
+  },
   switchCompany: 'Switch company',
   deleteAccount: {
     action: 'Delete account',

@@ -16,6 +16,12 @@ export const settings: Messages['settings'] = {
   gettingStartedText: 'Os quatro passos',
   companyDetails: 'Dados da empresa',
   currencyWarning: 'Os valores já registrados não são convertidos.',
+  timeZone: {
+    title: 'Fuso horário',
+    hint: 'Define quando começam os dias e os meses da empresa.',
+    search: 'Cidade ou país',
+    notListed: 'Não achou? Busque pelo país ou pela cidade grande mais próxima.',
+  },
   switchCompany: 'Trocar de empresa',
   deleteAccount: {
     action: 'Excluir conta',
