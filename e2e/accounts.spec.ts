@@ -142,7 +142,7 @@ test('a forgotten password leads back in, and Settings changes and deletes the a
   const { email } = await addMember(other, 'operator', await addMember(shop, 'admin'));
   await page.goto('/');
   await field(page, 'Email').fill(email);
-  await button(page, 'Forgot it?').click();
+  await button(page, 'Recover access').click();
   await enterCode(page, await askForCode(page, server, email));
   await page.getByLabel('New password').fill('a new password');
   await button(page, 'Save').click();
@@ -153,7 +153,11 @@ test('a forgotten password leads back in, and Settings changes and deletes the a
   await button(page, 'Save').click();
   await expect(button(page, 'Display name, Ana Lima')).toBeVisible();
   await button(page, /^Company details/).click();
-  await field(page, 'Time zone').fill('America/Manaus');
+  await button(page, 'Time zone, Sao Paulo').click();
+  await expect(page.getByRole('radio', { name: /^São Paulo,.*Brazil/ })).toBeChecked();
+  await field(page, 'City or country').fill('cuiaba');
+  await expect(page.getByRole('radio', { name: /Brazil/ })).toHaveCount(1);
+  await page.getByRole('radio', { name: /^Manaus,.*Cuiabá/ }).click();
   await button(page, 'Save').click();
   await expect(button(page, /^Company details.*Manaus/)).toBeVisible();
   await button(page, /^Getting started/).click();

@@ -11,10 +11,11 @@ import { Column } from '@/components/Layout';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { InfoRow, RowGroup } from '@/components/Rows';
 import { refreshAccount, useSession } from '@/store/session';
-import { CodeForm, useSendCode } from './CodeForm';
+import { CodeForm } from './CodeForm';
 import { useHeldLink } from './entry';
 import { EntryPage } from './EntryPage';
 import { SignedInAs } from './SignOut';
+import { useSendCode } from './useSendCode';
 
 interface OpenInvite {
   id: string;
@@ -102,9 +103,7 @@ export function AcceptInvite(invite: OpenInvite): ReactElement | null {
   if (!user) return null;
   const { id, token, companyName, role, email = user.email } = invite;
   const holdLink = (): void => useHeldLink.setState({ link: token ? { id, token } : null });
-  const lead = companyName
-    ? t('auth.invite.linkLead', { company: companyName })
-    : t('auth.invite.unproven');
+  const lead = t(companyName ? 'auth.invite.lead' : 'auth.invite.unproven');
   return (
     <EntryPage icon="user-plus" title={companyName ?? t('auth.invite.title')} subtitle={lead}>
       {email !== user.email && (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeProofSchema, type CodeGrant } from '@retail-loss/domain/schemas/account';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,19 +10,8 @@ import { FormField } from '@/components/FormField';
 import { Column } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { showToast } from '@/components/toast';
-import { useLanguage } from '@/locales/useLanguage';
 import { enter } from './entry';
-
-/** Its data is the address that the code went to. */
-export function useSendCode(): UseMutationResult<string, Error, string> {
-  const language = useLanguage();
-  return useMutation({
-    mutationFn: async (email: string) => {
-      await publicApi.post('/auth/code', { email, language });
-      return email;
-    },
-  });
-}
+import { useSendCode } from './useSendCode';
 
 /** Takes the code that was mailed to `email`, and signs in with it. */
 export function CodeForm({ email, forgot }: { email: string; forgot?: boolean }): ReactElement {

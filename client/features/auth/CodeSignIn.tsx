@@ -5,9 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
-import { CodeForm, useSendCode } from './CodeForm';
+import { CodeForm } from './CodeForm';
 import { EntryPage } from './EntryPage';
 import { EmailField } from './fields';
+import { useSendCode } from './useSendCode';
 
 interface CodeSignInProps {
   /** Whatever was typed so far. */

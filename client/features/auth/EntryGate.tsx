@@ -1,20 +1,10 @@
 import type { InvitePreview } from '@retail-loss/domain/schemas/member';
-import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
-import { Loading } from '@/components/Loaded';
+import type { ReactNode } from 'react';
 import { useSession } from '@/store/session';
 import { finishStep, useEntrySteps } from './entry';
 import { PasswordOffer } from './PasswordOffer';
 import { SignInForm } from './SignInForm';
-
-const GettingStarted = lazy(() => import('./GettingStarted'));
-
-export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
-  return (
-    <Suspense fallback={<Loading />}>
-      <GettingStarted onDone={onDone} />
-    </Suspense>
-  );
-}
+import { Welcome } from './Welcome';
 
 interface EntryGateProps {
   invite?: InvitePreview;
@@ -24,8 +14,8 @@ interface EntryGateProps {
 /** Signs someone in without leaving the route, so that an invite's link is still there after. */
 export function EntryGate({ invite, children }: EntryGateProps): ReactNode {
   const user = useSession(({ account }) => account?.user);
-  const { offerPassword, welcome } = useEntrySteps();
-  if (!user) return <SignInForm invite={invite} />;
+  const { storing, offerPassword, welcome } = useEntrySteps();
+  if (!user || storing) return <SignInForm invite={invite} />;
   if (offerPassword)
     return <PasswordOffer user={user} onDone={() => finishStep('offerPassword')} />;
   if (welcome) return <Welcome onDone={() => finishStep('welcome')} />;

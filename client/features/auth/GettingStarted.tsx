@@ -17,8 +17,7 @@ const STEPS = [
   { step: 'track', icon: 'trending-down' },
 ] as const satisfies { step: string; icon: IconName }[];
 
-/** The default export, since it is loaded only when shown. */
-export default function GettingStarted({ onDone }: { onDone: () => void }): ReactElement {
+export function GettingStarted({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

@@ -4,6 +4,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publicApi } from '@/api/client';
+import { isRefusal } from '@/api/http';
 import { Button } from '@/components/Button';
 import { Loading } from '@/components/Loaded';
 import { ErrorNotice } from '@/components/Notice';
@@ -44,7 +45,9 @@ function LinkedInvite({ id, token }: { id: string; token: string }): ReactElemen
   return (
     <EntryPage icon="link" title={t('auth.invite.unusable')} subtitle={t('auth.invite.askAgain')}>
       <ErrorNotice error={preview.error} />
-      <Button label={t('common.retry')} onPress={() => void preview.refetch()} />
+      {!isRefusal(preview.error, 'invite_invalid') && (
+        <Button label={t('common.retry')} onPress={() => void preview.refetch()} />
+      )}
       <Button variant="plain" label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
     </EntryPage>
   );

@@ -49,11 +49,12 @@ export function SignInForm({ invite }: { invite?: InvitePreview }): ReactElement
   if (byCode) {
     return <CodeSignIn email={getValues('email')} {...byCode} onBack={() => setByCode(null)} />;
   }
+  const title = t(mode === 'signUp' ? 'auth.signUp.title' : 'common.appName');
   const lead = invite
     ? t('auth.invite.linkLead', { company: invite.companyName })
     : t(`auth.${mode}.lead`);
   return (
-    <EntryPage icon="trending-down" title={t('common.appName')} subtitle={lead}>
+    <EntryPage icon="trending-down" title={title} subtitle={lead}>
       <SignedOutNotice />
       <EmailField
         tall

@@ -1,6 +1,6 @@
 import { useSession } from '@/store/session';
 
-export type Landing = '/sign-in' | '/invite' | '/company-setup' | '/';
+type Landing = '/sign-in' | '/invite' | '/company-setup' | '/';
 
 /** Where this person belongs right now. */
 export function useLanding(): Landing {

@@ -1,14 +1,14 @@
-import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Loading } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
 import { useFormat } from '@/components/useFormat';
+import { useLazyCode } from '@/components/useLazyCode';
 import { chartHeight, type ChartSpec } from './chartLayout';
 
-const Drawing = lazy(() => import('./Drawing'));
-
-/** Fetches the chart library while a screen's sums are still being made. */
-export function usePreloadedCharts(): void {
-  useEffect(() => void Promise.allSettled([import('./Drawing')]), []);
+/** A screen calls this to fetch the chart library while its sums are still being made. */
+export function useChartLibrary(): UseQueryResult<typeof import('./Drawing')> {
+  return useLazyCode('charts', () => import('./Drawing'));
 }
 
 const MOST_SPOKEN = 31;
@@ -16,10 +16,12 @@ const MOST_SPOKEN = 31;
 /** Fills its parent's width. A screen reader hears the title and then each point's amount. */
 export function Chart({ title, ...spec }: ChartSpec & { title: string }): ReactElement {
   const format = useFormat();
+  const library = useChartLibrary();
   const [width, setWidth] = useState(0);
   const height = chartHeight(spec);
   const spoken = spec.points.length <= MOST_SPOKEN ? spec.points : [];
   const amounts = spoken.map(({ label, value }) => `${label}: ${format.money(value)}`);
+  if (library.isError) return <Loaded query={library}>{() => null}</Loaded>;
   return (
     <View
       accessible
@@ -30,9 +32,9 @@ export function Chart({ title, ...spec }: ChartSpec & { title: string }): ReactE
       style={{ height }}
     >
       <View aria-hidden style={styles.drawing}>
-        <Suspense fallback={<Loading />}>
-          {width > 0 && <Drawing {...spec} width={width} height={height} />}
-        </Suspense>
+        <Loaded query={library}>
+          {({ Drawing }) => width > 0 && <Drawing {...spec} width={width} height={height} />}
+        </Loaded>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import type { DrawingProps } from './chartLayout';
 import { RankingChart } from './RankingChart';
 import { TimeChart } from './TimeChart';
 
-export default function Drawing(props: DrawingProps): ReactElement {
+export function Drawing(props: DrawingProps): ReactElement {
   return (
     <Svg width={props.width} height={props.height}>
       {props.kind === 'ranking' ? <RankingChart {...props} /> : <TimeChart {...props} />}

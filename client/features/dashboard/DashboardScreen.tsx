@@ -18,8 +18,8 @@ import {
   type DashboardPeriod,
 } from '@/db/dashboard';
 import { hasLosses, type PeriodTotals } from '@/db/reports';
-import { Chart, usePreloadedCharts } from '@/features/charts/Chart';
-import { PartialHistoryNotice } from '@/features/reports/PartialHistoryNotice';
+import { Chart, useChartLibrary } from '@/features/charts/Chart';
+import { OnceHistoryIsIn, PartialHistoryNotice } from '@/features/reports/PartialHistory';
 import { usePeriodNames } from '@/features/reports/usePeriodNames';
 import { useReportQuery } from '@/features/reports/useReportQuery';
 import { useSyncStatus } from '@/store/sync';
@@ -52,7 +52,7 @@ function Dashboard(): ReactElement {
     loadOverview(db, period, present),
   );
   const sixMonths = useReportQuery(['sixMonths'], loadSixMonths);
-  usePreloadedCharts();
+  useChartLibrary();
   return (
     <>
       <SegmentedChoice
@@ -120,12 +120,14 @@ export function DashboardScreen(): ReactElement {
           any ? (
             <Dashboard />
           ) : (
-            <EmptyState
-              icon="pie-chart"
-              title={t('reports.dashboard.empty.title')}
-              text={t('reports.dashboard.empty.text')}
-              action={record}
-            />
+            <OnceHistoryIsIn>
+              <EmptyState
+                icon="pie-chart"
+                title={t('reports.dashboard.empty.title')}
+                text={t('reports.dashboard.empty.text')}
+                action={record}
+              />
+            </OnceHistoryIsIn>
           )
         }
       </Loaded>

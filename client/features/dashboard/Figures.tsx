@@ -10,6 +10,7 @@ import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/scales';
 import type { Overview } from '@/db/dashboard';
 import { useChangeLook } from '@/features/reports/ChangePill';
+import { quantitiesText } from '@/features/reports/quantitiesText';
 
 interface FigureProps {
   icon: IconName;
@@ -59,8 +60,7 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
         {format.money(total.value)}
       </Figure>
       <Figure icon="package" label={t('reports.totalQuantity')}>
-        {/* A line may break between two units, but not between a number and its unit. */}
-        {format.quantities(total.quantities).replace(/(?<!·) /g, '\u00a0')}
+        {quantitiesText(format, total.quantities)}
       </Figure>
       <Figure
         icon="alert-triangle"

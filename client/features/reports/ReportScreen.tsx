@@ -12,13 +12,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { usePreloadedCharts } from '@/features/charts/Chart';
+import { useChartLibrary } from '@/features/charts/Chart';
 import { DeadEnd } from '@/features/shell/DeadEnds';
 import { useLanguage } from '@/locales/useLanguage';
 import { shareFile } from '@/platform/share';
 import { useCompany } from '@/store/workspace';
 import { loadReport, type ReportData } from './loadReport';
-import { PartialHistoryNotice } from './PartialHistoryNotice';
+import { OnceHistoryIsIn, PartialHistoryNotice } from './PartialHistory';
 import { RangeBar } from './RangeBar';
 import { RangeSheet } from './RangeSheet';
 import { reportFile } from './reportFile';
@@ -69,12 +69,14 @@ function LoadedReport({ data, title, outdated, onUnit }: LoadedReportProps): Rea
       <RangeBar dates={dates} range={data.range} onPress={() => setChoosing(true)} />
       <PartialHistoryNotice />
       {isEmpty ? (
-        <EmptyState
-          icon="bar-chart-2"
-          title={t('reports.empty.title')}
-          text={t('reports.empty.text')}
-          action={{ label: t('reports.changeDates'), onPress: () => setChoosing(true) }}
-        />
+        <OnceHistoryIsIn>
+          <EmptyState
+            icon="bar-chart-2"
+            title={t('reports.empty.title')}
+            text={t('reports.empty.text')}
+            action={{ label: t('reports.changeDates'), onPress: () => setChoosing(true) }}
+          />
+        </OnceHistoryIsIn>
       ) : (
         <>
           {data.type === 'period' && (
@@ -112,7 +114,7 @@ function ReportOfType({ type }: { type: ReportType }): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit | null>(null);
   const request = { type, dates, unit };
   const query = useReportQuery([request], (db, present) => loadReport(db, request, present));
-  usePreloadedCharts();
+  useChartLibrary();
   const title = t(`reports.types.${type}.title`);
   if (!query.data) {
     return (

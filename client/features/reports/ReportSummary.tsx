@@ -8,6 +8,7 @@ import { useFormat } from '@/components/useFormat';
 import { useColors } from '@/constants/theme';
 import { Chart } from '@/features/charts/Chart';
 import { ChangePill } from './ChangePill';
+import { quantitiesText } from './quantitiesText';
 import { rangeText } from './useRangeLabel';
 import type { Report } from './useReport';
 
@@ -46,7 +47,7 @@ export function ReportSummary({ report, title }: { report: Report; title: string
           </Row>
           <AppText variant="meta" tone="secondary">
             {previous === undefined
-              ? `${t('common.losses', { count: total.count })} · ${format.quantities(total.quantities)}`
+              ? `${t('common.losses', { count: total.count })} · ${quantitiesText(format, total.quantities)}`
               : t('reports.previousValue', { value: format.money(previous) })}
           </AppText>
         </Column>

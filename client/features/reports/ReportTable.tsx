@@ -12,6 +12,7 @@ import { useFormat } from '@/components/useFormat';
 import { size, space } from '@/constants/scales';
 import { themedStyles } from '@/constants/theme';
 import { ChangePill } from './ChangePill';
+import { quantitiesText } from './quantitiesText';
 import type { Report, ReportLine } from './useReport';
 
 const LINES_IN_VIEW = 6;
@@ -23,7 +24,7 @@ function TableLine({ line, whole }: { line: ReportLine; whole: string }): ReactE
   const styles = useStyles();
   const format = useFormat();
   const { label, color, value, previous, count, quantities } = line;
-  const volume = [t('common.losses', { count }), count > 0 && format.quantities(quantities)];
+  const volume = [t('common.losses', { count }), count > 0 && quantitiesText(format, quantities)];
   return (
     <Row role="row" gap="md" style={[styles.row, styles.ruled]}>
       <Row grow role="rowheader" gap="md">

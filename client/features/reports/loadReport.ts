@@ -22,7 +22,7 @@ import {
   type TrendRow,
 } from '@/db/reports';
 
-export interface ReportRequest {
+interface ReportRequest {
   type: ReportType;
   dates: RangeChoice;
   /** How the period report divides its range. Null leaves that to the range's length. */

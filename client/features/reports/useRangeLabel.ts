@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, type Format } from '@/components/useFormat';
 import { useCompany, useWorkspace } from '@/store/workspace';
 
-/** "1 Jul 2025 – 31 Jul 2025", or one date for a single day. */
+const YEAR = /\d{4}/;
+
+/** "1 Jul – 31 Jul 2025", or one date for a single day. */
 export function rangeText(format: Format, { from, to }: TimeRange): string {
   const [first, last] = [format.date(from), format.date(Math.max(from, to - 1))];
-  return first === last ? first : `${first} – ${last}`;
+  if (first === last) return first;
+  const sameYear = YEAR.exec(first)?.[0] === YEAR.exec(last)?.[0];
+  return `${sameYear ? format.date(from, 'shortDay') : first} – ${last}`;
 }
 
 /** A preset's name, or the dates of a custom range. Null stands for no limit. */

@@ -3,7 +3,7 @@ export const auth = {
   showPassword: 'Show characters',
   hidePassword: 'Hide characters',
   passwordHint: 'At least 8 characters.',
-  forgot: 'Forgot it?',
+  forgot: 'Recover access',
   signedInAs: 'Signed in as {{email}}',
   notNow: 'Not now',
   signIn: {
@@ -12,6 +12,7 @@ export const auth = {
     offer: 'I already have an account',
   },
   signUp: {
+    title: 'Create your account',
     lead: 'Free for 7 days. No card needed.',
     action: 'Create account',
     offer: 'Create an account',
@@ -38,6 +39,7 @@ export const auth = {
   },
   invite: {
     title: 'You are invited',
+    lead: 'You are invited to join this team.',
     linkLead: 'You are invited to join {{company}}.',
     unproven: 'Confirm that this email is yours to see who invited you.',
     accept: 'Accept invite',
@@ -58,8 +60,6 @@ export const auth = {
     businessType: 'Business type',
     currency: 'Currency',
     currencyHint: 'Three letters, such as BRL, USD or EUR.',
-    timeZone: 'Time zone',
-    timeZoneHint: 'Decides where days and months begin. For example, America/Sao_Paulo.',
     create: 'Create company',
     checkInvites: 'I am waiting for an invite',
     noInvite: 'No invite yet. Ask your administrator to invite {{email}}.',

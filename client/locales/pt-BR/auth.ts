@@ -5,7 +5,7 @@ export const auth: Messages['auth'] = {
   showPassword: 'Mostrar caracteres',
   hidePassword: 'Ocultar caracteres',
   passwordHint: 'Pelo menos 8 caracteres.',
-  forgot: 'Esqueceu?',
+  forgot: 'Recuperar acesso',
   signedInAs: 'Você entrou como {{email}}',
   notNow: 'Agora não',
   signIn: {
@@ -14,6 +14,7 @@ export const auth: Messages['auth'] = {
     offer: 'Já tenho uma conta',
   },
   signUp: {
+    title: 'Crie sua conta',
     lead: 'Grátis por 7 dias, sem cartão.',
     action: 'Criar conta',
     offer: 'Criar uma conta',
@@ -40,6 +41,7 @@ export const auth: Messages['auth'] = {
   },
   invite: {
     title: 'Você tem um convite',
+    lead: 'Você tem um convite para entrar nesta equipe.',
     linkLead: 'Você tem um convite para {{company}}.',
     unproven: 'Confirme que este e-mail é seu para ver quem convidou.',
     accept: 'Aceitar convite',
@@ -60,8 +62,6 @@ export const auth: Messages['auth'] = {
     businessType: 'Tipo de negócio',
     currency: 'Moeda',
     currencyHint: 'Três letras, como BRL, USD ou EUR.',
-    timeZone: 'Fuso horário',
-    timeZoneHint: 'Define quando começam os dias e os meses. Por exemplo, America/Sao_Paulo.',
     create: 'Criar empresa',
     checkInvites: 'Estou esperando um convite',
     noInvite: 'Nenhum convite ainda. Peça ao administrador para convidar {{email}}.',

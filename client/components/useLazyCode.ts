@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+/**
+ * Code that the web fetches on first use, to be shown through `Loaded`. Unlike `lazy`, it shows as
+ * soon as it arrives, and a failed download can be tried again.
+ */
+export function useLazyCode<Code>(name: string, load: () => Promise<Code>): UseQueryResult<Code> {
+  return useQuery({
+    queryKey: ['code', name],
+    queryFn: load,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+}

@@ -1,0 +1,14 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { publicApi } from '@/api/client';
+import { useLanguage } from '@/locales/useLanguage';
+
+/** Its data is the address that the code went to. */
+export function useSendCode(): UseMutationResult<string, Error, string> {
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: async (email: string) => {
+      await publicApi.post('/auth/code', { email, language });
+      return email;
+    },
+  });
+}
