@@ -7,7 +7,7 @@ import type { Recorder } from '@/db/recorder';
 import type { NotificationsRefused } from '@/platform/notifications.types';
 import type { Device } from '@/platform/types';
 
-export interface PushDevice extends Pick<Device, 'plainStore' | 'lock' | 'after' | 'newId'> {
+interface PushDevice extends Pick<Device, 'plainStore' | 'lock' | 'after' | 'newId'> {
   platform: NewDeviceToken['platform'];
   notificationsRefused: NotificationsRefused;
 }

@@ -24,7 +24,7 @@ export interface DaySpan {
 
 export type RangeChoice = RangePreset | DaySpan;
 
-export const EARLIEST_DAY = '1970-01-01';
+const EARLIEST_DAY = '1970-01-01';
 
 export function resolveRange(choice: RangeChoice, now: number, timeZone: string): TimeRange {
   if (typeof choice !== 'string') return daysRange(choice.firstDay, choice.lastDay, timeZone);

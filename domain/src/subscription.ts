@@ -16,7 +16,7 @@ export const PLANS = ['monthly', 'annual'] as const;
 export type Plan = (typeof PLANS)[number];
 
 export const TRIAL_LENGTH = 7 * DAY;
-export const GRACE_LENGTH = 3 * DAY;
+const GRACE_LENGTH = 3 * DAY;
 export const RENEWAL_NOTICE = 7 * DAY;
 const TRIAL_WARNING = 3 * DAY;
 const MONTHS_IN: Record<Plan, number> = { monthly: 1, annual: 12 };

@@ -28,6 +28,7 @@ export function Plans({ status, awaited }: PlansProps): ReactElement {
     showToast({ text: t('billing.opened') });
   });
   const percent = annualDiscount(status.prices);
+  const paidUp = status.subscriptionStatus === 'active';
   const actionFor = (plan: Plan): string => {
     if (plan === awaited) return t('billing.awaited');
     return t(plan === status.plan ? 'billing.renew' : `billing.choose.${plan}`);
@@ -56,7 +57,7 @@ export function Plans({ status, awaited }: PlansProps): ReactElement {
                 </AppText>
               </Column>
               <EditButton
-                variant={plan === 'annual' && !awaited ? 'primary' : 'secondary'}
+                variant={plan === 'annual' && !awaited && !paidUp ? 'primary' : 'secondary'}
                 label={actionFor(plan)}
                 disabled={plan === awaited || choosing.isPending}
                 busy={choosing.isPending && choosing.variables === plan}

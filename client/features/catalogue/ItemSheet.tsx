@@ -14,10 +14,10 @@ import { Sheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { EntryField } from '@/features/lists/EntryField';
 import { useTypingScanner } from '@/features/scanning/useTypingScanner';
+import { EditingNotice, useCanEditNow } from '@/features/setup/EditingNotice';
 import { useLanguage } from '@/locales/useLanguage';
 import { BarcodesField, startBarcode } from './BarcodesField';
 import { MoneyField } from './MoneyField';
-import { EditingNotice, useCanEditNow } from './EditingNotice';
 import { takenCode, useSaveItem } from './useSaveItem';
 
 interface ItemSheetProps {
@@ -102,6 +102,7 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
         control={control}
         name="sku"
         label={t('catalogue.fields.sku')}
+        hint={t('catalogue.form.skuHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -9,8 +9,8 @@ import { Row } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { showToast } from '@/components/toast';
 import { EntryPickerSheet } from '@/features/lists/EntryPickerSheet';
+import { EditingNotice, useCanEditNow } from '@/features/setup/EditingNotice';
 import { useSetupEdit } from '@/store/setupEdit';
-import { EditingNotice, useCanEditNow } from './EditingNotice';
 
 interface SelectionBarProps {
   ids: string[];

@@ -6,12 +6,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { GoalProgress } from '@/db/goals';
-import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
-import { useIsExpired } from '@/features/billing/useIsExpired';
-import { useOnline } from '@/store/sync';
+import { PartialHistoryNotice } from '@/features/reports/PartialHistory';
+import { EditingNotice, useCanEditNow } from '@/features/setup/EditingNotice';
 import { GoalCard } from './GoalCard';
 import { GoalSheet } from './GoalSheet';
 import { useGoals } from './useGoals';
@@ -19,9 +17,7 @@ import { useGoals } from './useGoals';
 export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useGoals();
-  const online = useOnline();
-  const expired = useIsExpired();
-  const editable = online && !expired;
+  const editable = useCanEditNow();
   const [editing, setEditing] = useState<{ goal?: GoalProgress } | null>(null);
   const add = { label: t('goals.add'), disabled: !editable, onPress: () => setEditing({}) };
   return (
@@ -29,8 +25,8 @@ export function GoalsScreen(): ReactElement {
       title={t('goals.title')}
       action={query.data?.length ? <IconButton filled icon="plus" tone="accent" {...add} /> : null}
     >
-      {expired && <ExpiredNotice />}
-      {!online && <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />}
+      <EditingNotice />
+      <PartialHistoryNotice />
       <Loaded query={query}>
         {(goals) =>
           goals.length === 0 ? (

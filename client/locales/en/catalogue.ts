@@ -37,6 +37,7 @@ export const catalogue = {
   units: { un: 'Each', kg: 'Kilogram', l: 'Litre' },
   form: {
     costHint: 'Without a cost, each loss asks for its value.',
+    skuHint: 'Optional. The item’s code in your own system or scale.',
     priceHint: 'Optional. Turns a scale’s price label into a weight.',
     per: '{{amount}}/{{unit}}',
     addBarcode: 'Add another barcode',

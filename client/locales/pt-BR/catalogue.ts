@@ -34,6 +34,7 @@ export const catalogue: Messages['catalogue'] = {
   units: { un: 'Unidade', kg: 'Quilo', l: 'Litro' },
   form: {
     costHint: 'Sem custo, cada perda pede o valor.',
+    skuHint: 'Opcional. O código do item no seu sistema ou na balança.',
     priceHint: 'Opcional. Converte o preço da etiqueta da balança em peso.',
     per: '{{amount}}/{{unit}}',
     addBarcode: 'Adicionar outro código de barras',

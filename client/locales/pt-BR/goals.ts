@@ -16,7 +16,7 @@ export const goals: Messages['goals'] = {
   spent: '{{total}} de {{max}}',
   perMonth: '{{max}} por mês',
   off: 'Desligada',
-  suspended: 'Suspensa por uma mesclagem. Ela volta se a mesclagem for desfeita.',
+  suspended: 'Suspensa porque a categoria foi unida a outra. Volta se a união for desfeita.',
   empty: {
     title: 'Nenhuma meta ainda',
     text: 'Defina o máximo que uma categoria pode perder no mês e receba alertas em 80% e 100%.',

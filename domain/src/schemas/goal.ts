@@ -32,7 +32,6 @@ export const newGoalSchema = z.object({
 export type NewGoal = z.infer<typeof newGoalSchema>;
 
 export const goalChangeSchema = z.object({ monthlyMax, active: z.boolean() }).partial();
-export type GoalChange = z.infer<typeof goalChangeSchema>;
 
 export const alertSchema = z.object({
   id: stored.id,

@@ -21,7 +21,7 @@ export interface ImportDraft {
   result: ImportResult | null;
 }
 
-export type ImportStep =
+type ImportStep =
   | { name: 'pick' }
   | { name: 'columns'; draft: ImportDraft }
   | { name: 'preview' | 'done'; draft: ImportDraft; result: ImportResult };

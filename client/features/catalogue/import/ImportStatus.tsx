@@ -1,46 +1,18 @@
 import { Refusal } from '@retail-loss/domain/errors';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Unreachable } from '@/api/unreachable';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/Marks';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { size } from '@/constants/scales';
 import { useColors } from '@/constants/theme';
-import { useLanguage } from '@/locales/useLanguage';
-import { shareFile } from '@/platform/share';
-import { templateCsv } from '../catalogueCsv';
 import type { Progress } from './useImport';
 
 /** How full the bar is when a stage begins. Only the upload can report more than that. */
 const STAGE_PERCENT = { sending: 0, reading: 50, saving: 50, pulling: 80 };
-
-export function Introduction(): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const template = useMutation({
-    mutationFn: () => shareFile(t('catalogue.files.templateName'), templateCsv(t, language)),
-  });
-  return (
-    <EmptyState
-      icon="file-text"
-      title={t('catalogue.import.pick.title')}
-      text={t('catalogue.import.pick.text')}
-    >
-      <Button
-        variant="plain"
-        label={t('catalogue.files.template')}
-        onPress={() => template.mutate()}
-      />
-      <ErrorNotice error={template.error} />
-    </EmptyState>
-  );
-}
 
 export function Working({ stage, percent = 0 }: Progress): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ export function useCanEditNow(): boolean {
   return useOnline() && !expired;
 }
 
-/** Says why the catalogue can't be changed now, when it can't. */
+/** Says why the setup can't be changed now, when it can't. */
 export function EditingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
