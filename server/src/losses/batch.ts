@@ -8,7 +8,7 @@ import { admit, isSameVersion, type References } from './judge';
 import type { Stored } from './known';
 import type { LossRow, LossVersionRow } from './table';
 
-export interface Batch {
+interface Batch {
   sent: SentLoss[];
   rejected: Rejection[];
 }

@@ -1,5 +1,6 @@
 import { indexById } from '@retail-loss/domain/merges';
-import type { SentLoss } from '@retail-loss/domain/schemas/loss';
+import { sentLossSchema } from '@retail-loss/domain/schemas/loss';
+import * as z from 'zod';
 import { hasIdAmong, isAnyOf } from '../db/batches';
 import { together } from '../db/database';
 import { inCompany } from '../db/scope';
@@ -15,7 +16,17 @@ export interface Stored {
   history: LossVersionRow[];
 }
 
-export async function loadReferences(tenant: Tenant, sent: SentLoss[]): Promise<References> {
+const idsSchema = z.compile(
+  sentLossSchema.pick({ id: true, itemId: true, categoryId: true, reasonId: true, sectorId: true }),
+);
+type RowIds = z.infer<typeof idsSchema>;
+
+/** Enough of each row to start the look-ups, which then run while the rest of it is checked. */
+export function readIds(rows: unknown[]): RowIds[] {
+  return rows.flatMap((row) => idsSchema.safeParse(row).data ?? []);
+}
+
+export async function loadReferences(tenant: Tenant, sent: RowIds[]): Promise<References> {
   const itemIds = sent.map((loss) => loss.itemId);
   const entryIds = new Set<string>();
   for (const { reasonId, sectorId, categoryId } of sent) {
@@ -42,7 +53,7 @@ export async function loadReferences(tenant: Tenant, sent: SentLoss[]): Promise<
   };
 }
 
-export async function loadStored(tenant: Tenant, sent: SentLoss[]): Promise<Stored> {
+export async function loadStored(tenant: Tenant, sent: RowIds[]): Promise<Stored> {
   const ids = sent.map(({ id }) => id);
   const rows = await tenant.tx
     .select()

@@ -11,7 +11,6 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { readTenant, writeTenant } from '../http/tenant';
-import { readBatch } from './batch';
 import { loadLoss, lossHistory, visibleLosses } from './queries';
 import { storeBatch } from './upload';
 
@@ -26,11 +25,10 @@ const batchSchema = z.object({
 
 async function answerBatch(rows: unknown[], reply: FastifyReply): Promise<void> {
   if (rows.length > LIMITS.lossesPerBatch) throw new Refusal('batch_too_large');
-  const batch = readBatch(rows);
   const json = await writeTenant(
     reply.request,
     'recordLoss',
-    (tenant) => storeBatch(tenant, batch, (verdict) => reply.serialize(verdict)),
+    (tenant) => storeBatch(tenant, rows, (verdict) => reply.serialize(verdict)),
     // Expiry is judged for each row, by its stamp.
     { evenIfExpired: true },
   );

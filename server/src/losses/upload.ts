@@ -3,8 +3,8 @@ import { sendDueAlerts, watchGoals } from '../alerts/dueAlerts';
 import { incomingValues, unnested } from '../db/batches';
 import { together } from '../db/database';
 import type { WritingTenant } from '../http/tenant';
-import { judgeBatch, type Batch, type Verdict } from './batch';
-import { loadReferences, loadStored } from './known';
+import { judgeBatch, readBatch, type Verdict } from './batch';
+import { loadReferences, loadStored, readIds } from './known';
 import { losses, lossVersions } from './table';
 
 async function writeLosses(tenant: WritingTenant, verdict: Verdict): Promise<void> {
@@ -27,13 +27,15 @@ async function writeLosses(tenant: WritingTenant, verdict: Verdict): Promise<voi
 /** Stores what is admitted of a batch, and gives what `answer` makes of the verdict. */
 export async function storeBatch<Answer>(
   tenant: WritingTenant,
-  batch: Batch,
+  rows: unknown[],
   answer: (verdict: Verdict) => Answer,
 ): Promise<Answer> {
-  const [references, stored, goals] = await together(
-    loadReferences(tenant, batch.sent),
-    loadStored(tenant, batch.sent),
+  const ids = readIds(rows);
+  const [goals, references, stored, batch] = await together(
     watchGoals(tenant),
+    loadReferences(tenant, ids),
+    loadStored(tenant, ids),
+    setImmediate(rows).then(readBatch),
   );
   const verdict = judgeBatch(tenant, batch, references, stored);
   // The insert takes as long as all the rest, so the rest is done once it is on its way.
