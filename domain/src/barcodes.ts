@@ -47,7 +47,7 @@ export function labelledQuantity(amount: string): string | null {
   return quantityProblem(amount) ? null : toQuantity(amount);
 }
 
-export interface Gs1Label {
+interface Gs1Label {
   gtin: string;
   kilograms: string | null;
 }
