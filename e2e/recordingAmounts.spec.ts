@@ -124,6 +124,11 @@ test('an edit keeps the loss’s cost and category, and "Record again" takes tod
   await expect(button(page, /^Milk/)).toBeVisible();
 
   await page.goto(`/losses/edit/${loss.id}`);
+  await save(page);
+  await expect(button(page, /^Milk, .*Synced$/)).toBeVisible();
+  expect(await storedLosses(shop)).toMatchObject([{ updatedAt: loss.updatedAt }]);
+
+  await page.goto(`/losses/edit/${loss.id}`);
   await tapKeys(page, '4');
   await expect(value(page)).toHaveValue('18.00');
   await save(page);

@@ -8,6 +8,7 @@ import { errorText } from '@/components/errorText';
 import { IconWell } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
 import { RowGroup } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { showToast } from '@/components/toast';
@@ -72,12 +73,12 @@ function DraftRow({ draft }: { draft: ListedDraft }): ReactElement {
 }
 
 /** Entries that are in no total yet: drafts, and forms that were left half filled. */
-export function WaitingDrafts(): ReactElement | null {
+export function WaitingDrafts(): ReactElement {
   const { t } = useTranslation();
-  const { data } = useLocalQuery(['drafts'], ['drafts'], listDrafts, {
+  const { data, error } = useLocalQuery(['drafts'], ['drafts'], listDrafts, {
     subscribed: useIsFocused(),
   });
-  if (!data?.length) return null;
+  if (!data?.length) return <ErrorNotice error={error} />;
   return (
     <Section title={t('record.draft.waiting')}>
       <RowGroup>

@@ -1,7 +1,6 @@
 import { lossValue } from '@retail-loss/domain/amounts';
 import type { Item } from '@retail-loss/domain/schemas/item';
 import { findSlip, mayBeSlip } from '@retail-loss/domain/slips';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StoreApi } from 'zustand';
@@ -13,6 +12,7 @@ import { deleteLosses, recordLosses, type NewLoss } from '@/db/losses';
 import { useWorkspace } from '@/store/workspace';
 import { SlipSheet } from './parts/SlipSheet';
 import { WhenSheet } from './parts/WhenSheet';
+import { tick } from './tick';
 import type { FormState } from './useKeptDraft';
 
 /** An item with amounts that have been read and found valid. */
@@ -33,10 +33,6 @@ interface Saving {
   trustedDate: (occurredAt: string | null) => Promise<{ occurredAt?: string } | null>;
   /** Commits the losses and offers Undo, which also puts back the draft that they came from. */
   record: (losses: NewLoss[], summary: string) => Promise<void>;
-}
-
-export function tick(): void {
-  void Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
 }
 
 /** The steps of Save that the loss form and the closing list share. */

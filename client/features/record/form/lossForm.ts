@@ -20,9 +20,16 @@ export interface LossContent extends TypedAmounts, ChosenIds {
   photoIds: string[];
 }
 
+/** The loss that is being edited, as it was, and as the form first showed it. */
+interface Editing {
+  loss: Loss;
+  content: LossContent;
+  /** Why the server refused this version, if it did. */
+  refusal: ErrorCode | undefined;
+}
+
 export interface LossForm extends FormState<LossContent> {
-  /** The loss that is being edited, as it was, and as the form first showed it. */
-  editing: { loss: Loss; content: LossContent } | null;
+  editing: Editing | null;
   /** True while the item is being chosen. */
   picking: boolean;
   search: Search;
@@ -32,10 +39,7 @@ export interface LossForm extends FormState<LossContent> {
 }
 
 export type LossStore = StoreApi<LossForm>;
-export interface Opening extends Draft<LossContent>, Partial<Pick<LossForm, 'editing'>> {
-  /** Why the server refused the version that is being edited. */
-  refusal?: ErrorCode;
-}
+export type Opening = Draft<LossContent> & { editing?: Editing };
 
 export const BLANK: LossContent = {
   item: null,
@@ -49,7 +53,8 @@ export const BLANK: LossContent = {
   photoIds: [],
 };
 
-function openedAs({ refusal, ...opening }: Opening): LossForm {
+function openedAs(opening: Opening): LossForm {
+  const refusal = opening.editing?.refusal;
   const { item, unknown, reasonId, sectorId } = opening.content;
   const gone = refusal === 'unknown_item' && item?.archived && { ...NO_SEARCH, text: item.name };
   const picking = !!gone || (!item && (opening.kind === 'waiting' || !unknown));

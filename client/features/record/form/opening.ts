@@ -73,8 +73,8 @@ async function openEdit(db: Db, id: string, around: Surroundings): Promise<Openi
     photoIds: found.photos.map((photo) => photo.id),
   };
   const kept = await findDraft<LossContent>(db, { id });
-  const editing = { loss, content };
-  return { id, kind: 'edit', content, photos: [], ...kept, editing, refusal: code };
+  const editing = { loss, content, refusal: code };
+  return { id, kind: 'edit', content, photos: [], ...kept, editing };
 }
 
 async function prefilled(db: Db, origin: Origin, language: Language): Promise<LossContent> {

@@ -12,8 +12,9 @@ import { useOnline } from '@/store/sync';
 import { useCan, useWorkspace } from '@/store/workspace';
 import { noteProblem } from '../parts/NoteChip';
 import type { Choices } from '../useChoices';
-import { tick, useSaving, type Line } from '../useSaving';
-import { clear, type LossContent, type LossForm, type LossStore } from './lossForm';
+import { tick } from '../tick';
+import { useSaving, type Line } from '../useSaving';
+import { clear, holdsWork, type LossContent, type LossForm, type LossStore } from './lossForm';
 
 interface Submit {
   /** True where a loss can't be saved yet, so that the entry is kept as a draft. */
@@ -92,6 +93,8 @@ export function useSubmit(form: LossStore, choices: Choices, hasItem: boolean): 
     const { content, photos, editing } = form.getState();
     const { item, note } = content;
     if (!item) return false;
+    // An edit that changes nothing would still overrule someone else's.
+    if (editing && !editing.refusal && !holdsWork(form.getState())) return finish(undefined);
     const amounts = readAmounts(content, item.unitCost, format.language);
     if ('invalid' in amounts) return refuse(amounts.invalid);
     if (!reasonId || !sectorId || noteProblem(note)) return refuse();
