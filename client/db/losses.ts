@@ -207,6 +207,9 @@ export function editLoss(recorder: Recorder, id: string, change: LossChange): Pr
   return recorder.db.write(CHANGED, async (db) => {
     const at = stampFor(recorder.clock, change.occurredAt);
     const item = change.itemId ? await getItem(db, change.itemId) : null;
+    const [queued] = await findQueued(db, [id]);
+    // A server restored from a backup may lack the category, and no form offers another.
+    const moved = queued?.refusal === 'unknown_category' && item;
     await queueChange(db, recorder, { id, at, deletes: false }, (loss) => {
       const otherItem = change.itemId !== undefined && change.itemId !== loss.itemId;
       const snapshot = otherItem ? snapshotOf(item) : loss;
@@ -215,6 +218,7 @@ export function editLoss(recorder: Recorder, id: string, change: LossChange): Pr
       return {
         ...loss,
         ...snapshot,
+        categoryId: (moved || snapshot).categoryId,
         reasonId: change.reasonId ?? loss.reasonId,
         sectorId: change.sectorId ?? loss.sectorId,
         quantity,

@@ -80,15 +80,15 @@ export function createSession(
     return openWorkspace(device, connection, owner, () => void inTurn(() => removeFrom(owner)));
   }
 
-  async function enter({ account, companyId }: Remembered): Promise<void> {
+  async function open({ account, companyId }: Remembered): Promise<Partial<SessionState>> {
     const userId = account.user.id;
     connection.actAs(userId);
     try {
       const workspace = companyId ? await workspaceOf({ userId, companyId }) : null;
-      await show({ phase: 'signedIn', account, workspace });
+      return { phase: 'signedIn', account, workspace };
     } catch (error) {
       if (!(error instanceof CannotStart)) throw error;
-      await show({ account, failure: error.failure });
+      return { account, failure: error.failure };
     }
   }
 
@@ -96,7 +96,7 @@ export function createSession(
   async function follow(signOutCause: SignOutCause | null = null): Promise<void> {
     try {
       const last = await remembered.get();
-      if (last) return await enter(last);
+      if (last) return await show(await open(last));
       connection.actAs(null);
       await show({ phase: 'signedOut', signOutCause });
     } catch (error) {
@@ -107,8 +107,9 @@ export function createSession(
   }
 
   async function choose(next: Remembered): Promise<void> {
-    await enter(next);
-    await remembered.set(next);
+    const opened = await open(next);
+    // Remembered before it shows, so that a reload never goes back to what was there before.
+    await remembered.set(next).finally(() => show(opened));
     otherTabs.post(null);
   }
 

@@ -36,7 +36,11 @@ test('after a restore no device erases anything, and no loss changes its author'
       unitCost: '1',
     }),
   );
+  const later = await ok(shop.admin.post('/categories', { name: 'Chilled' }));
+  await ok(shop.admin.patch(`/items/${shop.item.id}`, { categoryId: later.id }));
   await boss.sync();
+  const inNewCategory = await boss.record(shop, { value: '0.5' });
+  await ok(shop.admin.patch(`/items/${shop.item.id}`, { categoryId: shop.category.id }));
   await editLoss(boss.workspace, editedLater.id, { value: '20' });
   const ofNewItem = await boss.record({ ...shop, item }, { value: '300' });
   const photos = [{ bytes: await buildImage(), type: 'image/jpeg' }];
@@ -65,7 +69,10 @@ test('after a restore no device erases anything, and no loss changes its author'
   await boss.restart();
   await boss.sync();
   expect(await boss.total()).toBe('21.00');
-  expect(await boss.read(listProblems)).toMatchObject([{ id: ofNewItem.id, code: 'unknown_item' }]);
+  expect(await boss.read(listProblems)).toMatchObject([
+    { id: inNewCategory.id, code: 'unknown_category' },
+    { id: ofNewItem.id, code: 'unknown_item' },
+  ]);
   expect(await boss.read((db) => getItem(db, item.id))).toMatchObject({ archived: true });
   expect(await boss.read(listStranded)).toMatchObject([
     { id: byAna.id },
@@ -84,4 +91,11 @@ test('after a restore no device erases anything, and no loss changes its author'
     [byAna.id, ana.userId],
   ]);
   expect((await pullAll(admin, 'photos')).rows).toMatchObject([{ lossId: byAna.id }]);
+
+  await editLoss(boss.workspace, inNewCategory.id, { itemId: shop.item.id });
+  await boss.sync();
+  expect(await ok(admin.get(`/losses/${inNewCategory.id}`))).toMatchObject({
+    categoryId: shop.category.id,
+    value: '0.50',
+  });
 });
