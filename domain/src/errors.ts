@@ -37,6 +37,10 @@ export const ERRORS = {
   batch_too_large: [413, 'A batch has at most 500 losses.'],
   photo_too_large: [413, 'A photo has at most 8 MB and 40 megapixels.'],
   import_too_large: [413, 'An import has at most 200,000 rows and 50 MB (200 MB unpacked).'],
+  import_stray_cells: [
+    413,
+    'A sheet has cells far from its table. Delete them, or copy the table to a new file.',
+  ],
   unsupported_type: [415, 'This content type is not accepted here.'],
   photo_unreadable: [415, 'A photo must be a complete JPEG, PNG or WebP image.'],
   import_unreadable: [415, 'This is not a CSV or XLSX file.'],

@@ -41,7 +41,7 @@ test.each([
   ['XFD901', [table(900, noteAt('XFD', 901)), table(900, noteAt('XFD', 901))]],
 ])('a workbook that reaches %s is refused by that address', async (address, sheets) => {
   await expect(read(buildWorkbook(...sheets))).rejects.toMatchObject({
-    code: 'import_too_large',
+    code: 'import_stray_cells',
     message: expect.stringContaining(address),
   });
 });

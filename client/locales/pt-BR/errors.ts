@@ -38,6 +38,8 @@ export const errors: Messages['errors'] = {
   batch_too_large: 'Um lote tem no máximo 500 perdas.',
   photo_too_large: 'Uma foto tem no máximo 8 MB e 40 megapixels.',
   import_too_large: 'Uma importação tem no máximo 200.000 linhas e 50 MB (200 MB descompactados).',
+  import_stray_cells:
+    'Uma aba tem células longe da tabela. Apague-as ou copie a tabela para um arquivo novo.',
   unsupported_type: 'Este tipo de conteúdo não é aceito aqui.',
   photo_unreadable: 'A foto deve ser uma imagem JPEG, PNG ou WebP completa.',
   import_unreadable: 'Este arquivo não é CSV nem XLSX.',

@@ -19,7 +19,7 @@ function paddedCells({ height, lowest, widest }: Extent): number {
 function strayCells({ height, lowest, widest }: Extent): Refusal {
   const cells = [...new Set([widest.address, lowest.address])].filter(Boolean);
   const places = height > lowest.row ? [...cells, `row ${height}`] : cells;
-  return new Refusal('import_too_large', {
+  return new Refusal('import_stray_cells', {
     message: `A sheet reaches as far as ${places.join(' and ')}. Delete the cells outside its table, or copy the table to a new file.`,
     details: { cells },
   });
