@@ -67,7 +67,7 @@ export function isErrorCode(text: string): text is ErrorCode {
   return Object.hasOwn(ERRORS, text);
 }
 
-export interface RefusalOptions {
+interface RefusalOptions {
   /** Replaces the code's standard message with a more exact one. */
   message?: string;
   /** What a program needs to act on it, such as the twin of a duplicate name. */
