@@ -20,7 +20,7 @@ interface PhotoCameraProps {
   onClose: () => void;
 }
 
-export default function PhotoCamera({ onPhoto, onClose }: PhotoCameraProps): ReactElement {
+export function PhotoCamera({ onPhoto, onClose }: PhotoCameraProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const shutter = useRef<Shutter>(null);

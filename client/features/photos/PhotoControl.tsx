@@ -1,19 +1,18 @@
 import { LIMITS } from '@retail-loss/domain/limits';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
+import { LazyOverlay } from '@/components/LazyOverlay';
 import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/constants/scales';
 import { themedStyles } from '@/constants/theme';
 import type { PhotoFile } from '@/db/photos';
 import { PhotoPicture, type ShownPhoto } from './PhotoPicture';
 import { PhotoViewer } from './PhotoViewer';
-
-const PhotoCamera = lazy(() => import('./PhotoCamera'));
 
 interface PhotoControlProps<Photo extends ShownPhoto> {
   photos: readonly Photo[];
@@ -65,7 +64,11 @@ export function PhotoControl<Photo extends ShownPhoto>({
       )}
       {photos.length < LIMITS.photosPerLoss &&
         (latest ? <IconButton filled {...add} /> : <Chip {...add} />)}
-      <Suspense>{open === 'camera' && <PhotoCamera onPhoto={keep} onClose={close} />}</Suspense>
+      {open === 'camera' && (
+        <LazyOverlay name="photoCamera" load={() => import('./PhotoCamera')} onClose={close}>
+          {({ PhotoCamera }) => <PhotoCamera onPhoto={keep} onClose={close} />}
+        </LazyOverlay>
+      )}
       {open === 'viewer' && (
         <PhotoViewer photos={photos} first={photos.length - 1} onClose={close} onRemove={remove} />
       )}

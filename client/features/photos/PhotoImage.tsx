@@ -72,7 +72,7 @@ function StoredImage({
 }
 
 /** Fills its parent. The picture is drawn from memory, and never reaches a disk cache. */
-export default function PhotoImage({ photo, ...shown }: PhotoImageProps): ReactElement {
+export function PhotoImage({ photo, ...shown }: PhotoImageProps): ReactElement {
   return 'bytes' in photo ? (
     <FileImage photo={photo} {...shown} />
   ) : (

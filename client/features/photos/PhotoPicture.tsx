@@ -1,14 +1,11 @@
-import { lazy, Suspense, type ComponentProps, type ReactElement } from 'react';
-
-const PhotoImage = lazy(() => import('./PhotoImage'));
+import type { ComponentProps, ReactElement } from 'react';
+import { useLazyCode } from '@/components/useLazyCode';
+import type { PhotoImage } from './PhotoImage';
 
 export type { ShownPhoto } from './PhotoImage';
 
 /** Keeps the image library out of the web's first load. */
-export function PhotoPicture(props: ComponentProps<typeof PhotoImage>): ReactElement {
-  return (
-    <Suspense>
-      <PhotoImage {...props} />
-    </Suspense>
-  );
+export function PhotoPicture(props: ComponentProps<typeof PhotoImage>): ReactElement | undefined {
+  const { data: code } = useLazyCode('photoImage', () => import('./PhotoImage'));
+  return code && <code.PhotoImage {...props} />;
 }

@@ -1,11 +1,10 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { LazyOverlay } from '@/components/LazyOverlay';
 import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/constants/scales';
 import { themedStyles } from '@/constants/theme';
-
-const ScanCamera = lazy(() => import('./ScanCamera'));
 
 // The icon set has no barcode, so the button draws one.
 const BAR_WIDTHS = [2, 1, 3, 1, 2, 1, 2];
@@ -15,6 +14,7 @@ export function ScanButton({ onScan }: { onScan: (code: string) => void }): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   const openCamera = (): void => {
     Keyboard.dismiss();
     setOpen(true);
@@ -26,7 +26,11 @@ export function ScanButton({ onScan }: { onScan: (code: string) => void }): Reac
           <View key={place} style={[styles.bar, { width }]} />
         ))}
       </Touchable>
-      <Suspense>{open && <ScanCamera onScan={onScan} onClose={() => setOpen(false)} />}</Suspense>
+      {open && (
+        <LazyOverlay name="scanCamera" load={() => import('./ScanCamera')} onClose={close}>
+          {({ ScanCamera }) => <ScanCamera onScan={onScan} onClose={close} />}
+        </LazyOverlay>
+      )}
     </>
   );
 }

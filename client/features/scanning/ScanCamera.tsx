@@ -15,7 +15,7 @@ interface ScanCameraProps {
   onClose: () => void;
 }
 
-export default function ScanCamera({ onScan, onClose }: ScanCameraProps): ReactElement {
+export function ScanCamera({ onScan, onClose }: ScanCameraProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [failure, setFailure] = useState<CameraFailure | null>(null);

@@ -1,11 +1,8 @@
 import type { Item } from '@retail-loss/domain/schemas/item';
 import { looksScanned } from '@retail-loss/domain/typedScans';
-import { createContext, lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { LazyOverlay } from '@/components/LazyOverlay';
 import type { Search } from './search';
-
-const ItemSheet = lazy(async () => ({
-  default: (await import('@/features/catalogue/ItemSheet')).ItemSheet,
-}));
 
 /** Opens the item form, filled in from a search. */
 export const AddItemContext = createContext<((search: Search) => void) | null>(null);
@@ -28,18 +25,24 @@ export function AddingItem({ onAdded, children }: AddingItemProps): ReactElement
   return (
     <AddItemContext value={setSearch}>
       {children}
-      <Suspense>
-        {search && (
-          <ItemSheet
-            initial={prefillFor(search)}
-            onSaved={(item) => {
-              close();
-              onAdded(item);
-            }}
-            onClose={close}
-          />
-        )}
-      </Suspense>
+      {search && (
+        <LazyOverlay
+          name="itemSheet"
+          load={() => import('@/features/catalogue/ItemSheet')}
+          onClose={close}
+        >
+          {({ ItemSheet }) => (
+            <ItemSheet
+              initial={prefillFor(search)}
+              onSaved={(item) => {
+                close();
+                onAdded(item);
+              }}
+              onClose={close}
+            />
+          )}
+        </LazyOverlay>
+      )}
     </AddItemContext>
   );
 }
