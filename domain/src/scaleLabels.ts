@@ -11,7 +11,7 @@ import { hasValidCheckDigit, labelledQuantity } from './barcodes';
 import type { ScaleLayout } from './schemas/company';
 import type { Item } from './schemas/item';
 
-export type ScaleLabel = { itemCode: string } & ({ kilograms: string } | { price: string });
+type ScaleLabel = { itemCode: string } & ({ kilograms: string } | { price: string });
 
 export const SCALE_LABEL_LENGTH = 13;
 const LONGEST_PADDED_SKU = 20;

@@ -63,7 +63,7 @@ export function ListBrowser({ list, entries, ticking, card }: ListBrowserProps):
       )}
       {shown.length > 0 && (
         <AppText variant="meta" tone="secondary" style={ticking && styles.lead}>
-          {ticking ? t('lists.merge.pick') : caption}
+          {ticking ? `${t('lists.merge.pick')}\n${caption}` : caption}
         </AppText>
       )}
     </Column>

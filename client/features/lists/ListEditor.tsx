@@ -5,12 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EditButton } from '@/components/EditButton';
 import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/scales';
-import { ExpiredNotice } from '@/features/billing/ExpiredPrompt';
-import { useIsExpired } from '@/features/billing/useIsExpired';
-import { useOnline } from '@/store/sync';
+import { EditingNotice, useCanEditNow } from '@/features/setup/EditingNotice';
 import { ArchiveSheet } from './ArchiveSheet';
 import { EmptyList } from './EmptyList';
 import { EntryCard, type CardAction } from './EntryCard';
@@ -32,9 +29,7 @@ type Task =
 export function ListEditor(content: ListContent): ReactElement {
   const { list, entries } = content;
   const { t } = useTranslation();
-  const online = useOnline();
-  const expired = useIsExpired();
-  const disabled = !online || expired;
+  const disabled = !useCanEditNow();
   const reversals = useReversals(list);
   const [task, setTask] = useState<Task | null>(null);
   // The ids ticked for a merge, or null while not ticking.
@@ -104,11 +99,7 @@ export function ListEditor(content: ListContent): ReactElement {
     <Screen scroll={empty} {...frame}>
       {disabled && (
         <View style={!empty && styles.notice}>
-          {expired ? (
-            <ExpiredNotice />
-          ) : (
-            <Notice tone="warning" icon="wifi-off" text={t('lists.needsConnection')} />
-          )}
+          <EditingNotice />
         </View>
       )}
       {empty ? (

@@ -59,6 +59,9 @@ export function MergeSheet({
     return t(goal?.active ? 'lists.merge.goal' : 'lists.merge.goalOff', { value });
   };
 
+  const lossesText = (entry: Entry): string =>
+    t('lists.merge.inAll', { losses: t('common.losses', { count: lossesOf(entry) }) });
+
   // The merge reaches the list just before the sheet closes, and must not count twice then.
   const unmerged = chosen.filter(({ id }) => !entries.byId.get(id)?.mergedInto);
   const total = usageOf && sumUsage(unmerged.map(({ id }) => usageOf(id)));
@@ -112,7 +115,7 @@ export function MergeSheet({
           entries={names}
           value={target.id}
           onChange={setTargetId}
-          detailOf={usageOf && ((entry) => t('common.losses', { count: lossesOf(entry) }))}
+          detailOf={usageOf && lossesText}
         />
       </FieldFrame>
       {goals && goals.length > 1 && (

@@ -10,7 +10,7 @@ import { themedStyles } from '@/constants/theme';
 interface OptionRowProps {
   title: string;
   detail?: string;
-  color: string | undefined;
+  color?: string;
   chosen: boolean;
   onPress: () => void;
 }
@@ -26,7 +26,7 @@ export function OptionRow({ title, detail, color, chosen, onPress }: OptionRowPr
       onPress={() => onPress()}
       style={[styles.row, chosen && styles.chosen]}
     >
-      <ColorDot color={color} />
+      {color ? <ColorDot color={color} /> : null}
       <Column grow>
         <AppText variant={chosen ? 'heading' : 'body'} numberOfLines={3}>
           {title}

@@ -83,7 +83,7 @@ function Suggestions({ list, entries, busy, onAdd }: SuggestionsProps): ReactEle
   const names = STARTER_SETS[businessType][list]
     .filter((starter) => !starterTwin(starter, entries.all))
     .map((starter) => starter.names[language]);
-  if (!useOnline()) return <Notice icon="wifi-off" text={t('lists.needsConnection')} />;
+  if (!useOnline()) return <Notice icon="wifi-off" text={t('common.needsConnection')} />;
   if (names.length === 0) return <Notice text={t('lists.picker.typeToAdd')} />;
   return (
     <FieldFrame label={t('lists.picker.suggestions')}>

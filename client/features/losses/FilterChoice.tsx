@@ -40,7 +40,8 @@ function Options({ filter, options, value, onChange }: FilterChoiceProps): React
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = options.filter(({ name }) => nameKey(name).includes(nameKey(search)));
-  const all = { id: null, name: t(`losses.filters.all.${filter}`), color: 'transparent' };
+  const blankDot = options[0]?.color && 'transparent';
+  const all = { id: null, name: t(`losses.filters.all.${filter}`), color: blankDot };
   return (
     <>
       {options.length >= SEARCH_FROM && (

@@ -13,8 +13,8 @@ import { goBack, Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { EditingNotice, useCanEditNow } from '@/features/setup/EditingNotice';
 import { useSetupEdit } from '@/store/setupEdit';
-import { useOnline } from '@/store/sync';
 import { useCompany } from '@/store/workspace';
 import { LayoutOption, type LayoutOptionProps } from './LayoutOption';
 import { ScanButton } from './ScanButton';
@@ -42,7 +42,7 @@ function TriedLayout({ layout, code, ...choice }: TriedLayoutProps): ReactElemen
 export function ScaleLabelsScreen(): ReactElement {
   const { t } = useTranslation();
   const company = useCompany();
-  const online = useOnline();
+  const canEdit = useCanEditNow();
   const [code, setCode] = useState('');
   const [scanned, setScanned] = useState(false);
   const [chosen, setChosen] = useState(company.scaleLabel);
@@ -60,11 +60,12 @@ export function ScaleLabelsScreen(): ReactElement {
   const onSuccess = (): void => showToast({ text: t('capture.scale.saved') });
   const footer = (
     <>
+      <EditingNotice />
       <ErrorNotice error={save.error} />
       <Button
-        label={t(online ? 'common.save' : 'common.needsConnection')}
+        label={t('common.save')}
         busy={save.isPending}
-        disabled={!online || !changed}
+        disabled={!canEdit || !changed}
         onPress={() => save.mutate(undefined, { onSuccess })}
       />
     </>

@@ -14,7 +14,6 @@ export const common = {
   edit: 'Edit',
   keepEditing: 'Keep editing',
   more: 'More',
-  remove: 'Remove',
   restore: 'Restore',
   retry: 'Try again',
   save: 'Save',

@@ -34,7 +34,6 @@ export const lists = {
   archiveNamed: 'Archive {{name}}',
   restoreNamed: 'Restore {{name}}',
   unmergeNamed: 'Undo the merge of {{name}}',
-  needsConnection: 'Needs connection. You can read this list, but not change it.',
   views: { label: 'Show', active: 'Active', archived: 'Archived', merged: 'Merged' },
   nothing: {
     found: 'No match',
@@ -146,6 +145,7 @@ export const lists = {
     proceed_one: 'Continue',
     proceed_other: 'Continue with {{count, number}}',
     title: 'Merge {{count, number}} into one',
+    inAll: '{{losses}} in all',
     keepName: 'Name that stays',
     keepGoal: 'Goal that stays',
     goal: '{{value}} a month',

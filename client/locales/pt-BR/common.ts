@@ -16,7 +16,6 @@ export const common: Messages['common'] = {
   edit: 'Editar',
   keepEditing: 'Continuar editando',
   more: 'Mais',
-  remove: 'Remover',
   restore: 'Restaurar',
   retry: 'Tentar de novo',
   save: 'Salvar',

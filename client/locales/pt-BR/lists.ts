@@ -36,7 +36,6 @@ export const lists: Messages['lists'] = {
   archiveNamed: 'Arquivar {{name}}',
   restoreNamed: 'Restaurar {{name}}',
   unmergeNamed: 'Desfazer a união de {{name}}',
-  needsConnection: 'Precisa de conexão. Você pode consultar a lista, mas não alterá-la.',
   views: { label: 'Mostrar', active: 'Em uso', archived: 'Arquivo', merged: 'Uniões' },
   nothing: {
     found: 'Nada encontrado',
@@ -148,6 +147,7 @@ export const lists: Messages['lists'] = {
     proceed_one: 'Continuar',
     proceed_other: 'Continuar com {{count, number}}',
     title: 'Unir {{count, number}} opções',
+    inAll: '{{losses}} no total',
     keepName: 'Nome que fica',
     keepGoal: 'Meta que fica',
     goal: '{{value}} por mês',
