@@ -94,8 +94,10 @@ test('the switch turns alerts off, and a refused permission hides it', async ({ 
 
   await button(page, 'Settings').click();
   await notifications.check();
+  // With the app closed, no poll can spend the alert before the test looks for it.
+  await page.goto('about:blank');
   await uploadLosses(shop.admin, buildLoss(shop, { value: '150' }));
-  await page.reload();
+  await page.goto('/settings');
   await expect(alertToast(page)).toContainText('Dairy reached 100%');
 
   // Granting one permission refuses all the others.

@@ -55,24 +55,29 @@ test('Check 6: Critical category', async ({ page, shop }) => {
   await expectAccessible(page);
 });
 
-test('a new device says that its history is arriving, not that there is none', async ({
-  page,
-  shop,
-}) => {
-  await lose(shop, { value: '300' });
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route('**/api/losses?*', (route) => held.then(() => route.continue()));
-  const dashboardScript = page.waitForResponse(/\/dashboard-\w+\.js$/);
-  await signInAs(page, shop.admin);
-  // A screen's script is fetched before anyone opens it.
-  await dashboardScript;
-  await tab(page, 'Dashboard').click();
-  await expect(shown(page, 'Past losses are still arriving')).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(shown(page, 'No losses yet')).toHaveCount(0);
-  release();
-  await expect(figure(page, 'Total value')).toContainText('R$ 300.00');
+test.describe('with the history held back', () => {
+  // A service worker would take requests out of the test's reach.
+  test.use({ serviceWorkers: 'block' });
+
+  test('a new device says that its history is arriving, not that there is none', async ({
+    page,
+    shop,
+  }) => {
+    await lose(shop, { value: '300' });
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    await page.route('**/api/losses?*', (route) => held.then(() => route.continue()));
+    const dashboardScript = page.waitForResponse(/\/dashboard-\w+\.js$/);
+    await signInAs(page, shop.admin);
+    // A screen's script is fetched before anyone opens it.
+    await dashboardScript;
+    await tab(page, 'Dashboard').click();
+    await expect(shown(page, 'Past losses are still arriving')).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await expect(shown(page, 'No losses yet')).toHaveCount(0);
+    release();
+    await expect(figure(page, 'Total value')).toContainText('R$ 300.00');
+  });
 });
 
 test('Check 7: CSV export, also offline and while expired', async ({ page, shop, server }) => {

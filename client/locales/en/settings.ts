@@ -23,7 +23,7 @@ export const settings = {
   switchCompany: 'Switch company',
   deleteAccount: {
     action: 'Delete account',
-    text: 'Your email, name and password are erased at once, and you leave every company. The losses you recorded stay in its totals under “Former member”. This cannot be undone.',
+    text: 'Your email, name and password are erased at once, and you leave every company. The losses you recorded stay in the totals under “Former member”. This cannot be undone.',
     unsent_one: '1 record on this device has not been sent, and will be lost.',
     unsent_other: '{{count, number}} records on this device have not been sent, and will be lost.',
     confirmField: 'Type your email to confirm',
