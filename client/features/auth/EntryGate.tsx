@@ -14,8 +14,8 @@ interface EntryGateProps {
 /** Signs someone in without leaving the route, so that an invite's link is still there after. */
 export function EntryGate({ invite, children }: EntryGateProps): ReactNode {
   const user = useSession(({ account }) => account?.user);
-  const { storing, offerPassword, welcome } = useEntrySteps();
-  if (!user || storing) return <SignInForm invite={invite} />;
+  const { offerPassword, welcome } = useEntrySteps();
+  if (!user) return <SignInForm invite={invite} />;
   if (offerPassword)
     return <PasswordOffer user={user} onDone={() => finishStep('offerPassword')} />;
   if (welcome) return <Welcome onDone={() => finishStep('welcome')} />;
