@@ -1,4 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { Unreachable } from '@/api/unreachable';
+
+function explain(error: unknown): never {
+  throw error instanceof Error && error.name === 'AsyncRequireError' ? new Unreachable() : error;
+}
 
 /**
  * Code that the web fetches on first use, to be shown through `Loaded`. Unlike `lazy`, it shows as
@@ -7,7 +12,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 export function useLazyCode<Code>(name: string, load: () => Promise<Code>): UseQueryResult<Code> {
   return useQuery({
     queryKey: ['code', name],
-    queryFn: load,
+    queryFn: () => load().catch(explain),
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,

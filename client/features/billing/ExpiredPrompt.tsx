@@ -26,9 +26,16 @@ export function ExpiredPrompt(): ReactElement {
   );
 }
 
-/** One line above what stays readable. */
-export function ExpiredNotice(): ReactElement {
+/** One line above what stays readable. In a sheet it has no link, as the sheet would cover the plans. */
+export function ExpiredNotice({ inSheet = false }: { inSheet?: boolean }): ReactElement {
   const { t } = useTranslation();
   const action = usePlansAction('subscribe');
-  return <Notice tone="danger" icon="lock" text={t('billing.notices.expired')} action={action} />;
+  return (
+    <Notice
+      tone="danger"
+      icon="lock"
+      text={t('billing.notices.expired')}
+      action={inSheet ? undefined : action}
+    />
+  );
 }

@@ -56,7 +56,7 @@ export function ItemSheet({ initial = {}, item, onSaved, onClose }: ItemSheetPro
 
   const footer = (
     <>
-      <EditingNotice />
+      <EditingNotice inSheet />
       {editable && !takenCode(save.error) && <ErrorNotice error={save.error} />}
       <Button
         label={t('common.save')}

@@ -11,10 +11,10 @@ export function useCanEditNow(): boolean {
 }
 
 /** Says why the setup can't be changed now, when it can't. */
-export function EditingNotice(): ReactElement | null {
+export function EditingNotice({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
-  if (useIsExpired()) return <ExpiredNotice />;
+  if (useIsExpired()) return <ExpiredNotice inSheet={inSheet} />;
   return online ? null : (
     <Notice tone="warning" icon="wifi-off" text={t('common.needsConnection')} />
   );
