@@ -41,7 +41,6 @@ export function TimeZoneSheet({ value, onChange, onClose }: TimeZoneSheetProps):
                     key={zone.name}
                     title={zone.mainCities.join(', ')}
                     detail={`${zone.countryName} · ${zone.alternativeName}`}
-                    color={undefined}
                     chosen={covers(zone, value)}
                     onPress={() => {
                       if (!covers(zone, value)) onChange(zone.name);
