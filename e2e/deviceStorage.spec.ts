@@ -8,6 +8,7 @@ import { startSwitchboard } from '../server/test/support/switchboard';
 import { button, field, shown, signInAs, syncChip } from './support/actions';
 import { LAUNCH_OPTIONS, PHONE } from './support/browser';
 import { expect, test as base } from './support/fixtures';
+import { storedLosses } from './support/lossForm';
 import { chooseItem, recordLoss, saveLoss, tapKeys } from './support/record';
 
 const KILLS = 20;
@@ -121,6 +122,8 @@ test('a full quota gives an error, and a form that is still filled', async ({
   const page = await profile.open();
   await signInAs(page, shop.admin);
   await recordLoss(page, { quantity: '1' });
+  // Just after a save, the chip may still say "Synced" of the moment before.
+  await expect.poll(() => storedLosses(shop)).toHaveLength(1);
   await expect(syncChip(page, 'Synced')).toBeVisible();
   const session = await page.context().newCDPSession(page);
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });

@@ -82,6 +82,7 @@ test('after a restore, own losses can be fixed and others’ exported', async ({
     await signInAs(page, shop.admin, switchboard.url);
     await recordLoss(page, { item: 'Tea', quantity: '1', reason: 'Damage' });
     await recordLoss(page, { quantity: '2', reason: 'Spill' });
+    await expect.poll(() => storedLosses(shop)).toHaveLength(3);
     await expect(syncChip(page, 'Synced')).toBeVisible();
     await expect(shown(page, /^Today: 3 losses/)).toBeVisible();
     address.url = restored.url;
