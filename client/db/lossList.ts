@@ -3,7 +3,7 @@ import { periodAt, type TimeRange } from '@retail-loss/domain/periods';
 import { and, count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from './bulk';
 import type { Db } from './localDb';
-import { visibleTo } from './losses';
+import { visibleTo } from './lossLookup';
 import type { LocalLoss } from './lossQueue';
 import { items, losses, photos, type LossSyncState } from './schema';
 import { countsInTotals, moneySum, occurredIn } from './totals';

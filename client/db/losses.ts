@@ -1,20 +1,14 @@
 import { lossValue } from '@retail-loss/domain/amounts';
 import { toIso } from '@retail-loss/domain/durations';
-import { Refusal, type ErrorCode } from '@retail-loss/domain/errors';
-import {
-  changeRefusal,
-  CLOCK_TOLERANCE,
-  OPERATOR_WINDOW,
-  type Actor,
-} from '@retail-loss/domain/lossAccess';
+import { Refusal } from '@retail-loss/domain/errors';
+import { changeRefusal, CLOCK_TOLERANCE } from '@retail-loss/domain/lossAccess';
 import { indexById } from '@retail-loss/domain/merges';
-import { can } from '@retail-loss/domain/roles';
 import type { Item } from '@retail-loss/domain/schemas/item';
 import { sentLossSchema, type Loss } from '@retail-loss/domain/schemas/loss';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { isAmong } from './bulk';
+import { eq } from 'drizzle-orm';
 import { getItem, getItems } from './items';
 import type { Db, Topic } from './localDb';
+import { findLosses } from './lossLookup';
 import {
   dropFromQueue,
   findQueued,
@@ -24,16 +18,9 @@ import {
   type LocalLoss,
   type QueuedLoss,
 } from './lossQueue';
-import {
-  listPhotos,
-  photoIsUnsent,
-  queuePhotoRemovals,
-  queuePhotos,
-  type LocalPhoto,
-  type PhotoFile,
-} from './photos';
+import { queuePhotoRemovals, queuePhotos, type PhotoFile } from './photos';
 import { actorAllowedAt, type Clock, type Recorder } from './recorder';
-import { drafts, losses, photos } from './schema';
+import { drafts } from './schema';
 
 export interface NewLoss {
   /** With an id chosen by the form, a second tap on Save records nothing more. */
@@ -53,12 +40,6 @@ export interface NewLoss {
 /** Fields that are left out stay, and `photos` are added. */
 export interface LossChange extends Partial<Omit<NewLoss, 'id'>> {
   removePhotoIds?: readonly string[];
-}
-
-export interface LossDetail extends LocalLoss {
-  photos: LocalPhoto[];
-  /** Why the server refused the last change, and the version that it refused. */
-  refused: { code: ErrorCode; version: Loss; onServer: boolean } | null;
 }
 
 type Snapshot = Pick<Loss, 'itemId' | 'categoryId' | 'unit' | 'unitCost'>;
@@ -157,10 +138,6 @@ export function recordLosses(
   });
 }
 
-function findLosses(db: Db, ids: readonly string[]): Promise<LocalLoss[]> {
-  return db.select().from(losses).where(isAmong(losses.id, ids));
-}
-
 function latest(loss: Loss, other: Loss = loss): string {
   return other.updatedAt > loss.updatedAt ? other.updatedAt : loss.updatedAt;
 }
@@ -243,25 +220,4 @@ export function deleteLosses(recorder: Recorder, ids: readonly string[]): Promis
       }));
     }
   });
-}
-
-/** A loss with anything unsent stays on the device, and visible, at any age. */
-export const lossIsUnsent: SQL = sql`(${losses.syncState} <> 'synced' or ${losses.id} in (
-  select ${photos.lossId} from ${photos} where ${photoIsUnsent}))`;
-
-/** The losses that this person may see at the time `now`, deleted ones included. */
-export function visibleTo({ userId, role }: Actor, now: number): SQL {
-  if (can(role, 'seeAllLosses')) return sql`true`;
-  const recent = sql`${losses.createdAt} >= ${now - OPERATOR_WINDOW}`;
-  return sql`((${losses.createdBy} = ${userId} and ${recent}) or ${lossIsUnsent})`;
-}
-
-export async function getLoss(db: Db, id: string): Promise<LossDetail | null> {
-  const [loss] = await findLosses(db, [id]);
-  if (!loss) return null;
-  const [queued] = await findQueued(db, [id]);
-  const refused = queued?.refusal
-    ? { code: queued.refusal, version: queued.version, onServer: queued.base !== null }
-    : null;
-  return { ...loss, photos: await listPhotos(db, id), refused };
 }

@@ -5,7 +5,7 @@ import { and, is, not, notInArray, sql } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { rebuildItemText } from './itemIndex';
 import type { Db, LocalDb } from './localDb';
-import { lossIsUnsent, visibleTo } from './losses';
+import { lossIsUnsent, visibleTo } from './lossLookup';
 import { photoIsUnsent, trimPhotoFiles } from './photos';
 import * as schema from './schema';
 

@@ -2,7 +2,7 @@ import { rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openLocalCopy } from '@/db/localCopies';
-import { getLoss } from '@/db/losses';
+import { getLoss } from '@/db/lossLookup';
 import { listStranded } from '@/db/recovery';
 import { openPhone } from '../../client/test/device/support/phone';
 import { ok, signIn } from './support/people';

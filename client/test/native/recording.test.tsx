@@ -3,7 +3,9 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { once } from 'node:events';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
 import { databases } from '@/platform/database';
@@ -13,6 +15,8 @@ import { useSession } from '@/store/session';
 import { build } from './standIns/sqlite';
 
 const { url, [Platform.OS]: operator } = JSON.parse(process.env.TEST_SHOP);
+
+const deadLine = createServer((socket) => socket.destroy());
 
 configure({ asyncUtilTimeout: 60_000 });
 axios.defaults.adapter = 'http';
@@ -36,6 +40,7 @@ beforeEach(() => {
 
 afterAll(async () => {
   await useSession.getState().workspace?.close();
+  deadLine.close();
   queryClient.clear();
   rmSync(build.folder, { recursive: true });
 });
@@ -48,8 +53,8 @@ test('an operator records a loss offline, and it syncs when the network returns'
   await press('Sign in');
   await screen.findByRole('button', { name: 'Sync status: Synced' });
 
-  // Nothing listens on port 1.
-  await serverAddress.set('http://127.0.0.1:1');
+  await once(deadLine.listen(0, '127.0.0.1'), 'listening');
+  await serverAddress.set(`http://127.0.0.1:${deadLine.address().port}`);
   await setConnected(false);
   await press('Record loss');
   fireEvent.changeText(await screen.findByLabelText('Search items'), 'mil');

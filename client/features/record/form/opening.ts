@@ -9,7 +9,7 @@ import { findDraft, type Draft } from '@/db/drafts';
 import { getItem } from '@/db/items';
 import { searchItems } from '@/db/itemSearch';
 import type { Db } from '@/db/localDb';
-import { getLoss } from '@/db/losses';
+import { getLoss } from '@/db/lossLookup';
 import { resolveScan } from '@/features/scanning/resolveScan';
 import { UNCHOSEN } from '../useChoices';
 import { BLANK, type LossContent, type Opening } from './lossForm';

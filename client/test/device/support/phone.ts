@@ -1,7 +1,8 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { createConnection } from '@/api/connection';
 import type { Db } from '@/db/localDb';
-import { getLoss, recordLosses, type NewLoss } from '@/db/losses';
+import { getLoss } from '@/db/lossLookup';
+import { recordLosses, type NewLoss } from '@/db/losses';
 import { losses } from '@/db/schema';
 import { readSyncSummary } from '@/db/syncSummary';
 import { countsInTotals, moneySum } from '@/db/totals';
