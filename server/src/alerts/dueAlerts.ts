@@ -12,8 +12,11 @@ import type { GoalRow } from '../goals/table';
 import { members } from '../members/table';
 import { localPush } from '../push/localPush';
 import {
+  listKeptTotals,
   loadMonthTotals,
-  moveMonthTotals,
+  keepTotals,
+  movedTotals,
+  type Totals,
   type LossChanges,
   type MonthTotals,
 } from './monthTotals';
@@ -35,27 +38,30 @@ async function loadRecipients(scope: Scope): Promise<string[]> {
 
 /** Reads the goals as they stand before an upload writes anything. */
 export async function watchGoals(scope: WriteScope): Promise<GoalWatch> {
-  const [goals, merges] = await together(listGoals(scope), loadCategoryMerges(scope));
+  const [goals, merges, kept] = await together(
+    listGoals(scope),
+    loadCategoryMerges(scope),
+    listKeptTotals(scope),
+  );
   const watched = goals
     .filter(isInForce)
     .map((goal) => ({ goal, ids: idsCountedUnder(goal.categoryId, merges) }));
   const range = periodAt('month', scope.now, scope.company.timeZone);
   const before = await loadMonthTotals(
     scope,
+    kept,
     range,
     watched.flatMap(({ ids }) => ids),
   );
   return { watched, before };
 }
 
-/** Runs with each upload, under the company's lock, so that racing uploads alert only once. */
-export async function sendDueAlerts(
+async function sendDueAlerts(
   scope: WriteScope,
-  { watched, before }: GoalWatch,
-  changes: LossChanges,
+  { watched }: GoalWatch,
+  totals: Totals,
 ): Promise<void> {
   const { now, company } = scope;
-  const totals = await moveMonthTotals(scope, before, changes);
   const month = monthKey(now, company.timeZone);
   let recipients: string[] | undefined;
   for (const { goal, ids } of watched) {
@@ -71,4 +77,18 @@ export async function sendDueAlerts(
       await updateGoal(scope, goal, { lastAlertLevel: level ?? 'none', alertMonth: month });
     }
   }
+}
+
+/** Runs with each upload, under the company's lock, so that racing uploads alert only once. */
+export async function updateGoals(
+  scope: WriteScope,
+  watch: GoalWatch,
+  changes: LossChanges,
+): Promise<void> {
+  const { month, totals } = watch.before;
+  const moved = movedTotals(watch.before, changes);
+  await together(
+    keepTotals(scope, month, moved),
+    sendDueAlerts(scope, watch, new Map([...totals, ...moved])),
+  );
 }

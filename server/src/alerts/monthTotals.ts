@@ -18,16 +18,26 @@ interface Month {
   endsAt: string;
 }
 
-type Totals = Map<string, string>;
+export type Totals = Map<string, string>;
 
 export interface MonthTotals {
   month: Month;
   totals: Totals;
 }
 
+type KeptTotal = typeof monthTotals.$inferSelect;
+
+export function listKeptTotals(scope: WriteScope): Promise<KeptTotal[]> {
+  return scope.tx.select().from(monthTotals).where(inCompany(scope, monthTotals));
+}
+
 /** A total that is not kept up from here on would go stale, so the others are deleted. */
-async function keepOnly(scope: WriteScope, month: Month, wanted: Set<string>): Promise<Totals> {
-  const rows = await scope.tx.select().from(monthTotals).where(inCompany(scope, monthTotals));
+async function keepOnly(
+  scope: WriteScope,
+  rows: KeptTotal[],
+  month: Month,
+  wanted: Set<string>,
+): Promise<Totals> {
   const kept: Totals = new Map();
   const stale: string[] = [];
   for (const { categoryId, startsAt, endsAt, total } of rows) {
@@ -43,8 +53,11 @@ async function keepOnly(scope: WriteScope, month: Month, wanted: Set<string>): P
   return kept;
 }
 
-/** The kept totals that the changes move. */
-function moveBy(kept: Totals, month: Month, { written, replaced }: LossChanges): Totals {
+/** Those of the totals that the changes move, as they then stand. */
+export function movedTotals(
+  { month, totals: kept }: MonthTotals,
+  { written, replaced }: LossChanges,
+): Totals {
   const moved = new Map<string, InstanceType<typeof Exact>>();
   const apply = (rows: readonly LossRow[], sign: 'plus' | 'minus'): void => {
     for (const { categoryId, occurredAt, deleted, value } of rows) {
@@ -79,7 +92,7 @@ async function addUp(scope: WriteScope, month: Month, categoryIds: string[]): Pr
   return totals;
 }
 
-async function keep(scope: WriteScope, month: Month, totals: Totals): Promise<void> {
+export async function keepTotals(scope: WriteScope, month: Month, totals: Totals): Promise<void> {
   if (totals.size === 0) return;
   const companyId = scope.company.id;
   const rows = [...totals].map(([categoryId, total]) => ({
@@ -103,27 +116,17 @@ async function keep(scope: WriteScope, month: Month, totals: Totals): Promise<vo
  */
 export async function loadMonthTotals(
   scope: WriteScope,
+  rows: KeptTotal[],
   range: TimeRange,
   categoryIds: readonly string[],
 ): Promise<MonthTotals> {
   const month = { startsAt: toIso(range.from), endsAt: toIso(range.to) };
-  const kept = await keepOnly(scope, month, new Set(categoryIds));
+  const kept = await keepOnly(scope, rows, month, new Set(categoryIds));
   const added = await addUp(
     scope,
     month,
     categoryIds.filter((id) => !kept.has(id)),
   );
-  await keep(scope, month, added);
+  await keepTotals(scope, month, added);
   return { month, totals: new Map([...kept, ...added]) };
-}
-
-/** The sums after the upload. */
-export async function moveMonthTotals(
-  scope: WriteScope,
-  { month, totals }: MonthTotals,
-  changes: LossChanges,
-): Promise<Totals> {
-  const moved = moveBy(totals, month, changes);
-  await keep(scope, month, moved);
-  return new Map([...totals, ...moved]);
 }

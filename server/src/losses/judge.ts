@@ -1,4 +1,3 @@
-import { toIso } from '@retail-loss/domain/durations';
 import { Refusal, type ErrorCode } from '@retail-loss/domain/errors';
 import { changeRefusal, CLOCK_TOLERANCE, LATE_EDIT_LIMIT } from '@retail-loss/domain/lossAccess';
 import { can } from '@retail-loss/domain/roles';
@@ -16,6 +15,8 @@ export type Snapshot = Pick<LossRow, 'categoryId' | 'unit' | 'unitCost'>;
 export interface References {
   items: Map<string, Snapshot>;
   listOf: Map<string, ListName>;
+  /** When the batch arrived, printed once for all its rows. */
+  arrivedAt: string;
 }
 
 const CONTENT = [
@@ -68,7 +69,7 @@ export function admit(
   tenant: WritingTenant,
   sent: SentLoss,
   current: LossRow | undefined,
-  { items, listOf }: References,
+  { items, listOf, arrivedAt }: References,
 ): LossRow {
   const refusal = refusalOf(tenant, sent, current);
   if (refusal) throw new Refusal(refusal);
@@ -98,7 +99,7 @@ export function admit(
     changedBy: tenant.userId,
     createdBy: current?.createdBy ?? tenant.userId,
     createdAt: current?.createdAt ?? sent.createdAt ?? sent.updatedAt,
-    storedAt: current?.storedAt ?? toIso(tenant.now),
+    storedAt: current?.storedAt ?? arrivedAt,
     seq: tenant.nextSeq(),
   };
 }

@@ -1,3 +1,4 @@
+import { toIso } from '@retail-loss/domain/durations';
 import { indexById } from '@retail-loss/domain/merges';
 import { sentLossSchema } from '@retail-loss/domain/schemas/loss';
 import * as z from 'zod';
@@ -50,6 +51,7 @@ export async function loadReferences(tenant: Tenant, sent: RowIds[]): Promise<Re
   return {
     items: indexById(knownItems),
     listOf: new Map(knownEntries.map(({ id, list }) => [id, list])),
+    arrivedAt: toIso(tenant.now),
   };
 }
 

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { sendDueAlerts, watchGoals } from '../alerts/dueAlerts';
+import { updateGoals, watchGoals } from '../alerts/dueAlerts';
 import { incomingValues, unnested } from '../db/batches';
 import { together } from '../db/database';
 import type { WritingTenant } from '../http/tenant';
@@ -41,7 +41,7 @@ export async function storeBatch<Answer>(
   // The insert takes as long as all the rest, so the rest is done once it is on its way.
   const [answered] = await together(
     setImmediate(verdict).then(answer),
-    setImmediate().then(() => sendDueAlerts(tenant, goals, verdict)),
+    setImmediate().then(() => updateGoals(tenant, goals, verdict)),
     writeLosses(tenant, verdict),
   );
   return answered;
