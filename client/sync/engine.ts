@@ -27,7 +27,7 @@ export interface SyncEngine {
   syncNow: () => Promise<void>;
   /** Pulls the company and its setup, without waiting for losses or photos. */
   pullSetup(): Promise<unknown>;
-  /** Makes a long pull store less at once for a while, so that a form never waits on it. */
+  /** Makes a long pull store less at once for a while, so that screens don't wait on it. */
   giveWay: () => void;
   loadPhoto(id: string): Promise<PhotoFile>;
   setConnected: (connected: boolean) => void;

@@ -1,13 +1,13 @@
 import { SECOND } from '@retail-loss/domain/durations';
 
-/** A search or a Save waits for the pull's transaction, and smaller ones make a slower pull. */
+/** A screen's query or a Save waits for the pull's transaction, but small ones make a slow pull. */
 export interface Pace {
-  /** Tells that someone is at work on a form. */
+  /** Tells that someone is using the app. */
   giveWay: () => void;
   rowsPerTransaction(): number;
 }
 
-const ROWS = { unwatched: 500, givingWay: 50 };
+const ROWS = { unwatched: 1250, givingWay: 50 };
 const GIVES_WAY_FOR = 5 * SECOND;
 
 export function createPace(now: () => number): Pace {

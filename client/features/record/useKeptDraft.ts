@@ -24,10 +24,7 @@ export function useKeptDraft<State extends FormState<unknown>>(
   holdsWork: (state: State) => boolean,
 ): void {
   const { db: local, clock, engine } = useWorkspace();
-  useEffect(() => {
-    engine.giveWay();
-    return form.subscribe(engine.giveWay);
-  }, [form, engine]);
+  useEffect(() => form.subscribe(engine.giveWay), [form, engine]);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stored: Pick<State, 'id' | 'photos'> | null = null;

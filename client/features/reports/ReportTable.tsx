@@ -56,13 +56,14 @@ export function ReportTable({ report, title }: { report: Report; title: string }
   const { t } = useTranslation();
   const styles = useStyles();
   const [shown, setShown] = useState(FIRST_LINES);
-  // The lines below the fold follow once the chart is on the screen.
-  const drawn = useDeferredValue(shown, LINES_IN_VIEW);
+  // The chart draws once it is laid out, and the lines below the fold wait their turn behind it.
+  const [laidOut, setLaidOut] = useState(false);
+  const drawn = useDeferredValue(laidOut ? shown : LINES_IN_VIEW);
   const { subject, lines, total, previous } = report;
   const second = t(previous === undefined ? 'reports.share' : 'reports.change');
   return (
     <Card style={styles.card}>
-      <View role="table" aria-label={title}>
+      <View role="table" aria-label={title} onLayout={() => setLaidOut(true)}>
         <Row role="row" style={styles.row}>
           {[subject, `${t('common.fields.value')} · ${second}`].map((header) => (
             <AppText key={header} role="columnheader" variant="caption" tone="secondary">

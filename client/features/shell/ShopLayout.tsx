@@ -1,9 +1,18 @@
-import { Redirect, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { AlertListener } from '@/features/alerts/AlertListener';
 import { useLanding } from '@/features/auth/useLanding';
 import { TypingScannerHost } from '@/features/scanning/scannerKeys';
 import { useSession } from '@/store/session';
+import { useWorkspace } from '@/store/workspace';
+
+/** A screen that has just opened reads the database, and should not wait behind a long pull. */
+function GiveWayToScreens(): null {
+  const { engine } = useWorkspace();
+  const pathname = usePathname();
+  useEffect(() => engine.giveWay(), [engine, pathname]);
+  return null;
+}
 
 /** Everything that needs an open company. Leaving it drops its screens and their history. */
 export function ShopLayout(): ReactElement {
@@ -14,6 +23,7 @@ export function ShopLayout(): ReactElement {
     <TypingScannerHost key={`${workspace.userId} ${workspace.companyId}`}>
       <Stack screenOptions={{ headerShown: false }} />
       <AlertListener />
+      <GiveWayToScreens />
     </TypingScannerHost>
   );
 }
